@@ -1,0 +1,4 @@
+export interface Speech {
+  /** Interrupts any current speech. Rejects if the device has no voice. */
+  speakText(text: string): Promise<void>;
+}
