@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { RADII, SPACING, useTheme } from './theme';
+import { TONE_COLORS, type Tone } from './tones';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+export function Badge({ label, tone = 'accent', icon }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
+      {icon && <Icon icon={icon} size={14} color={content} />}
+      <Text variant="captionBold" color={content}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+  },
+});

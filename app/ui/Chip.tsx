@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { MIN_TARGET_SIZE, RADII, SPACING, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  isSelected?: boolean;
+  /** radio for one of several, checkbox for any of several, button for a chip that opens a sheet. */
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'button',
+  icon,
+  trailingIcon,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const color = isSelected ? 'onAccent' : 'textPrimary';
+  const stateStyle = isSelected
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, stateStyle]}>
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text variant="tileLabel" color={color}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} strokeWidth={2.6} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, maxWidth: '100%', paddingVertical: SPACING.xs },
+  chip: {
+    minHeight: MIN_TARGET_SIZE - 2 * SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+  },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DividedPlate } from './DividedPlate';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { SPACING } from './theme';
+
+interface Props {
+  title: string;
+  message?: string;
+  /** Shown instead of the empty plate. */
+  icon?: IconComponent;
+  /** The Buttons for the next action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, message, icon, children }: Props): ReactElement {
+  return (
+    <View style={styles.container}>
+      {icon ? <IconTile icon={icon} size={72} /> : <DividedPlate width={168} />}
+      <View style={styles.group}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children && <View style={styles.group}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingVertical: SPACING.xl,
+  },
+  group: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+});

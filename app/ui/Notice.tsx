@@ -1,0 +1,62 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { RADII, SPACING, useTheme } from './theme';
+import { TONE_COLORS, type Tone } from './tones';
+
+interface Props {
+  message: string;
+  title?: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  /** Compact text Buttons, shown under the message. */
+  children?: ReactNode;
+}
+
+/** A message that stays in the layout for as long as its cause lasts. */
+export function Notice({
+  message,
+  title,
+  icon = Info,
+  tone = 'notice',
+  children,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = TONE_COLORS[tone];
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <Icon icon={icon} size={20} color={content} />
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="label" color={content}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="tileLabel" color={content} style={styles.message}>
+          {message}
+        </Text>
+        {children && <View style={styles.actions}>{children}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  body: { flex: 1 },
+  message: { lineHeight: 20 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    marginBottom: -SPACING.md,
+  },
+});

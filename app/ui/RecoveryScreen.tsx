@@ -1,0 +1,16 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+/** Shown to the parent or the child after a failed load or a render error. */
+export function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
+  return (
+    <Screen>
+      <EmptyState title="This didn’t open" message="Everything you saved is still here.">
+        <Button label="Try again" icon={RotateCcw} onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { IconButton } from './IconButton';
+import { InputBox } from './InputBox';
+
+interface Props {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChangeText, autoFocus }: Props): ReactElement {
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      icon={Search}
+      value={value}
+      onChangeText={onChangeText}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        value !== '' && (
+          <IconButton
+            variant="plain"
+            icon={X}
+            label="Clear search"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
