@@ -13,12 +13,10 @@ const TILE_FILLS: Record<TileColor, string> = {
   lilac: '#ECE7F8',
 };
 const SHEET_WIDTH = 1604;
-const LARGE_SIZE = 396;
-const THUMBNAIL_SIZE = 96;
 const GAP = 4;
 const LABEL_HEIGHT = 22;
 
-function layOutGrid(tiles: Tile[], size: number, top: number): Cell[] {
+export function layOutGrid(tiles: Tile[], size: number, top = GAP): Cell[] {
   const columnCount = Math.floor(SHEET_WIDTH / (size + GAP));
   return tiles.map((tile, index) => ({
     ...tile,
@@ -28,11 +26,11 @@ function layOutGrid(tiles: Tile[], size: number, top: number): Cell[] {
   }));
 }
 
-function getBottom(cells: Cell[]): number {
+export function getBottom(cells: Cell[]): number {
   return Math.max(...cells.map(({ top, size }) => top + size + LABEL_HEIGHT + GAP));
 }
 
-async function writeCells(sheetPath: string, cells: Cell[]): Promise<void> {
+export async function writeCells(sheetPath: string, cells: Cell[]): Promise<void> {
   const backgrounds = cells.map(
     ({ left, top, size, tileColor, label }) =>
       `<rect x="${left}" y="${top}" width="${size}" height="${size}" rx="${size / 12}" fill="${TILE_FILLS[tileColor]}"/>` +
@@ -51,12 +49,4 @@ async function writeCells(sheetPath: string, cells: Cell[]): Promise<void> {
     }),
   );
   await sharp(Buffer.from(svg)).composite(pictures).toFile(sheetPath);
-}
-
-/** Writes `tiles` large and labelled, then again as thumbnails. */
-export async function writeContactSheet(sheetPath: string, tiles: Tile[]): Promise<void> {
-  const largeCells = layOutGrid(tiles, LARGE_SIZE, GAP);
-  const unlabelledTiles = tiles.map((tile) => ({ ...tile, label: '' }));
-  const thumbnailCells = layOutGrid(unlabelledTiles, THUMBNAIL_SIZE, getBottom(largeCells));
-  await writeCells(sheetPath, [...largeCells, ...thumbnailCells]);
 }
