@@ -1,0 +1,43 @@
+import type { Store } from '../../storage/store';
+import {
+  getPlate,
+  getPlateTable,
+  JOURNAL_MONTHS,
+  loadJournalMonths,
+  removePlates,
+} from './journalTables';
+import type { Plate, PlateKey } from './plate';
+
+type PlateEdit = Partial<Pick<Plate, 'note' | 'preparedFoodIds' | 'consumptionStatuses'>>;
+
+/** Applies the result of getEdit to the stored Plate. Does nothing if the Plate was deleted. */
+export async function editPlate(
+  store: Store,
+  key: PlateKey,
+  getEdit: (plate: Plate) => PlateEdit,
+): Promise<void> {
+  await loadJournalMonths(store, [key.mealDate]);
+  await store.write((transaction) => {
+    const plate = getPlate(transaction, key);
+    if (plate) transaction.setRecord(getPlateTable(key.mealDate), { ...plate, ...getEdit(plate) });
+  });
+}
+
+export async function deletePlate(store: Store, key: PlateKey): Promise<void> {
+  await loadJournalMonths(store, [key.mealDate]);
+  await store.write((transaction) => {
+    const plate = getPlate(transaction, key);
+    if (plate) removePlates(transaction, [plate]);
+  });
+}
+
+export async function deleteAllPlates(store: Store): Promise<void> {
+  const months = store.getRecords(JOURNAL_MONTHS).map((month) => month.id);
+  await loadJournalMonths(store, months);
+  await store.write((transaction) => {
+    removePlates(
+      transaction,
+      months.flatMap((month) => transaction.getRecords(getPlateTable(month))),
+    );
+  });
+}

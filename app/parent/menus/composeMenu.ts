@@ -1,0 +1,47 @@
+import type { Menu } from '@child-meal-menu/contracts/menu';
+import { v4 as createUuid } from 'uuid';
+import type { Reader } from '../../storage/definitions';
+import { addDays, getLocalDate, getUtcOffsetMinutes } from '../../time/calendarDate';
+import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
+import type { MenuContent } from './menuTemplates';
+
+export type MealDay = 'today' | 'tomorrow';
+
+/** Returns the fields that make a menu the first attempt at a new meal. */
+export function createMealFields(mealDay: MealDay, now: number): Omit<Menu, keyof MenuContent> {
+  return {
+    id: createUuid(),
+    mealId: createUuid(),
+    attemptNumber: 1,
+    mealDate: addDays(getLocalDate(now), mealDay === 'tomorrow' ? 1 : 0),
+    utcOffsetMinutes: getUtcOffsetMinutes(now),
+    sentAt: now,
+    unavailableFoodIds: [],
+    initialSelections: [],
+  };
+}
+
+/**
+ * Copies the kitchen's foods into a menu. Foods that are out of stock are left off, and a section
+ * without foods is dropped. Returns null if no food is left.
+ */
+export function composeMenu(
+  reader: Reader,
+  content: MenuContent,
+  mealDay: MealDay,
+  now: number,
+): Menu | null {
+  const sections = content.sections
+    .map(({ id, name, pickLimit, foodIds }) => {
+      const items = foodIds.flatMap((foodId) => reader.getRecord(KITCHEN_ITEMS, foodId) ?? []);
+      return {
+        id,
+        name,
+        pickLimit,
+        foods: items.filter((item) => !item.isOutOfStock).map((item) => item.food),
+      };
+    })
+    .filter((section) => section.foods.length > 0);
+  if (sections.length === 0) return null;
+  return { ...createMealFields(mealDay, now), title: content.title, slot: content.slot, sections };
+}

@@ -1,0 +1,73 @@
+import type { DeviceCredentials } from '@child-meal-menu/contracts/device';
+import type { Installation, ParentSession } from '../session/installation';
+import { openResources } from '../session/openResources';
+import { getFamilyStorageName } from '../storage/familyStorage';
+import { startSyncEngine, type DeviceResources, type SyncEngine } from '../sync/syncEngine';
+import { HOME_ENTRIES, JOURNAL_MONTHS, loadJournalMonths } from './journal/journalTables';
+import { KITCHEN_ITEMS } from './kitchen/kitchenItems';
+import { MENU_TEMPLATES } from './menus/menuTemplates';
+import { SENT_MENUS } from './menus/sentMenus';
+import { SETUP_STEP } from './onboarding/setupStep';
+import { getReferencedImages } from './referencedImages';
+import { FAMILY } from './settings/family';
+import { createOutboxHandlers } from './sync/outboxHandlers';
+import { PARENT_OUTBOX } from './sync/parentOutbox';
+import { pullChanges } from './sync/pullChanges';
+
+/** A signed-in phone without its screens. */
+export interface ParentClient extends DeviceResources, SyncEngine {
+  installation: Installation;
+  deviceId: string;
+  familyId: string;
+  email: string;
+}
+
+export async function openParentClient(
+  installation: Installation,
+  session: ParentSession,
+  credentials: DeviceCredentials,
+): Promise<ParentClient> {
+  const resources = await openResources(installation, {
+    credentials,
+    storageName: getFamilyStorageName(session.family.id),
+    tables: [
+      KITCHEN_ITEMS,
+      MENU_TEMPLATES,
+      SENT_MENUS,
+      PARENT_OUTBOX,
+      JOURNAL_MONTHS,
+      HOME_ENTRIES,
+    ],
+    prepare: (openedResources) => prepareStorage(openedResources, session),
+  });
+  const engine = startSyncEngine(resources, {
+    pullChanges: () => pullChanges(resources),
+    outbox: createOutboxHandlers(resources),
+    getMenus: () => resources.store.getRecords(SENT_MENUS).map(({ menu }) => menu),
+  });
+  return {
+    ...resources,
+    ...engine,
+    installation,
+    deviceId: credentials.deviceId,
+    familyId: session.family.id,
+    email: session.email,
+  };
+}
+
+async function prepareStorage(
+  { store, images }: DeviceResources,
+  session: ParentSession,
+): Promise<void> {
+  await loadJournalMonths(
+    store,
+    store.getRecords(HOME_ENTRIES).map((entry) => entry.mealDate),
+  );
+  await store.write((transaction) => {
+    if (transaction.getValue(FAMILY)) return;
+    transaction.setValue(FAMILY, session.family);
+    transaction.setValue(SETUP_STEP, session.isNewFamily ? 'pairing' : 'complete');
+  });
+  // Only at launch, when no form or Undo can hold a photo that no record refers to.
+  await images.deleteImagesExcept(getReferencedImages(store));
+}

@@ -1,0 +1,75 @@
+import type { CreateFamilyRequest } from '@child-meal-menu/contracts/family';
+import {
+  CreateFamilyResponseSchema,
+  VerifyResponseSchema,
+  type SignInRequest,
+  type VerifyRequest,
+} from '@child-meal-menu/contracts/session';
+import { AcknowledgementSchema } from '@child-meal-menu/contracts/sync';
+import { v4 as createUuid } from 'uuid';
+import { createApiClient } from '../sync/apiClient';
+import { readOrCreateCredentials, retireCredentials } from './credentials';
+import { getDeviceName } from './deviceName';
+import { endSession } from './endSession';
+import { SESSION, setSession, type Installation } from './installation';
+
+/** Asks the server to email a sign-in link and code. Calling it again sends another email. */
+export async function requestSignIn(installation: Installation, email: string): Promise<void> {
+  const body: SignInRequest = { ...(await readOrCreateCredentials(installation)), email };
+  await installation.http.requestJson(
+    { method: 'POST', path: '/session/request', body },
+    AcknowledgementSchema,
+  );
+  await setSession(installation, { status: 'awaitingCode', email });
+}
+
+/** Returns to Welcome. Codes that were already emailed stop working on this device. */
+export function cancelSignIn({ store }: Installation): Promise<void> {
+  return store.write((transaction) => {
+    retireCredentials(transaction);
+    transaction.setValue(SESSION, { status: 'signedOut' });
+  });
+}
+
+export async function verifySignIn(installation: Installation, code: string): Promise<void> {
+  const body: VerifyRequest = {
+    ...(await readOrCreateCredentials(installation)),
+    deviceName: getDeviceName(installation.services.deviceInfo),
+    code,
+  };
+  const { email, family } = await installation.http.requestJson(
+    { method: 'POST', path: '/session/verify', body },
+    VerifyResponseSchema,
+  );
+  await setSession(
+    installation,
+    family
+      ? { status: 'parent', email, family, isNewFamily: false }
+      : { status: 'awaitingFamily', email },
+  );
+}
+
+export async function createFamily(
+  installation: Installation,
+  childNickname: string,
+): Promise<void> {
+  const session = installation.store.getValue(SESSION);
+  if (session.status !== 'awaitingFamily') {
+    throw new Error(`session.status must be awaitingFamily, found ${session.status}`);
+  }
+  const credentials = await readOrCreateCredentials(installation);
+  const api = createApiClient(installation.services, credentials, () =>
+    endSession(installation, credentials.deviceId),
+  );
+  const body: CreateFamilyRequest = { id: createUuid(), childNickname };
+  const { family } = await api.requestJson(
+    { method: 'POST', path: '/family', body },
+    CreateFamilyResponseSchema,
+  );
+  await setSession(installation, {
+    status: 'parent',
+    email: session.email,
+    family,
+    isNewFamily: true,
+  });
+}
