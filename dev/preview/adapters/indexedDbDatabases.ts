@@ -23,6 +23,8 @@ async function openDatabase(name: string): Promise<Database> {
       const store = database.createObjectStore('rows', { keyPath: ['tableId', 'rowId'] });
       store.createIndex('tableId', 'tableId');
     },
+    // An open connection would block Start fresh from deleting the database.
+    blocking: (): void => connection.close(),
   });
   return {
     async readRows(tableId) {

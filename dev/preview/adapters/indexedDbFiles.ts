@@ -12,6 +12,8 @@ const MISSING_FILE_URI = 'data:,';
 export async function openIndexedDbFiles(namespace: string): Promise<FileStorage> {
   const connection = await openDB<FileSchema>(`${namespace}/files`, 1, {
     upgrade: (database) => database.createObjectStore('files', { keyPath: 'path' }),
+    // An open connection would block Start fresh from deleting the database.
+    blocking: (): void => connection.close(),
   });
   // getUri is synchronous, so a handle to every Blob stays in memory.
   const storedFiles = await connection.getAll('files');
