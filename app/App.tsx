@@ -1,0 +1,51 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ParentApp } from './parent/ParentApp';
+import { createRuntime, type Runtime } from './runtime';
+import type { Services } from './services/Services';
+import { ServicesContext } from './services/ServicesContext';
+import { useObservable } from './storage/hooks';
+import { ErrorBoundary } from './ui/ErrorBoundary';
+import { RecoveryScreen } from './ui/RecoveryScreen';
+import { useTheme } from './ui/theme';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const { colors, isDark } = useTheme();
+  const runtime = useMemo(() => createRuntime(services), [services]);
+
+  useEffect(() => {
+    void runtime.load().then(() => services.lifecycle.hideSplashScreen());
+    return () => {
+      runtime
+        .stop()
+        .catch((error: unknown) => services.logger.logError('Stopping the runtime failed', error));
+    };
+  }, [runtime, services]);
+
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+        <SafeAreaProvider>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <ErrorBoundary logger={services.logger}>
+            <CurrentRole runtime={runtime} />
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+function CurrentRole({ runtime }: { runtime: Runtime }): ReactNode {
+  const state = useObservable(runtime);
+  switch (state.status) {
+    case 'loading':
+      return null;
+    case 'failed':
+      return <RecoveryScreen onRetry={() => void runtime.load()} />;
+    case 'parent':
+      return <ParentApp client={state.client} />;
+  }
+}

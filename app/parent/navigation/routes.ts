@@ -1,0 +1,35 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { PlateKey } from '../journal/plate';
+
+export type TabRoutes = {
+  Home: undefined;
+  Kitchen: undefined;
+  Menus: undefined;
+  History: undefined;
+  Insights: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Library: undefined;
+  /** foodId edits a kitchen food. Without it, a custom food is created, starting from name. */
+  FoodForm: { foodId?: string; name?: string };
+  /** templateId edits a saved menu. Without it, the draft opens. */
+  MenuBuilder: { templateId?: string };
+  PlateDetail: PlateKey;
+  Snapshot: { startDate: string; endDate: string };
+  Subscription: undefined;
+  Settings: undefined;
+  PairTablet: undefined;
+  Backup: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useParentNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}
