@@ -1,0 +1,44 @@
+import { EntitlementSchema } from '@child-meal-menu/contracts/entitlement';
+import {
+  CreateFamilyRequestSchema,
+  UpdateFamilyRequestSchema,
+} from '@child-meal-menu/contracts/family';
+import type { CreateFamilyResponse } from '@child-meal-menu/contracts/session';
+import type { FastifyInstance } from 'fastify';
+import { allowCallers, getDevice, getFamilyDevice } from '../auth/accessControl';
+import { ACKNOWLEDGEMENT } from '../http/acknowledgement';
+import { parseInput } from '../http/parseInput';
+import type { ServerContext } from '../ServerContext';
+import { createFamily } from './createFamily';
+import { deleteAccount } from './deleteAccount';
+import { writeToFamily } from './familyWrite';
+import { updateEntitlement, updateFamily } from './updateFamily';
+
+export function registerFamilyRoutes(server: FastifyInstance, context: ServerContext): void {
+  server.post('/family', allowCallers('parent'), async (request): Promise<CreateFamilyResponse> => {
+    const device = getDevice(request);
+    const body = parseInput(CreateFamilyRequestSchema, request.body);
+    const family = await createFamily(context, device, body);
+    const accessToken = await context.accessTokens.issueToken({ ...device, familyId: family.id });
+    return { accessToken, family };
+  });
+
+  server.patch('/family', allowCallers('parent'), async (request) => {
+    const device = getFamilyDevice(request);
+    const body = parseInput(UpdateFamilyRequestSchema, request.body);
+    await writeToFamily(context, device.familyId, (write) => updateFamily(write, device.id, body));
+    return ACKNOWLEDGEMENT;
+  });
+
+  server.delete('/family', allowCallers('parent'), async (request) => {
+    await deleteAccount(context, getDevice(request));
+    return ACKNOWLEDGEMENT;
+  });
+
+  server.put('/entitlement', allowCallers('parent'), async (request) => {
+    const { familyId } = getFamilyDevice(request);
+    const entitlement = parseInput(EntitlementSchema, request.body);
+    await writeToFamily(context, familyId, (write) => updateEntitlement(write, entitlement));
+    return ACKNOWLEDGEMENT;
+  });
+}
