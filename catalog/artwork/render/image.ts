@@ -5,7 +5,7 @@ import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
 import { CANVAS_SIZE } from '../kit/geometry';
 
-const SUPERSAMPLED_SIZE = 1024;
+const SUPERSAMPLED_SIZE = 768;
 const WEBP_QUALITY = 85;
 
 function hashSvg(svg: string): string {
