@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { registerAccessControl } from './auth/accessControl';
 import { createAccessTokens } from './auth/accessTokens';
 import type { Dependencies } from './Dependencies';
@@ -30,7 +30,7 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
     logger: createLoggerOptions(config.logLevel),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
     // Fastify's own 503 body is not an ErrorResponse, so requests are served until the port closes.
     return503OnClosing: false,

@@ -51,7 +51,7 @@ function prepareStatements(pool: pg.Pool): PostgresPool {
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client.query(values.length > 0 ? { name: getStatementName(text), text, values } : { text });
       // The cast omits the overload for cursors, which the dialect is not configured to use.
-      return { query, release: client.release } as PostgresPoolClient;
+      return { query, release: client.release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };
