@@ -15,6 +15,8 @@ interface Props {
   size?: number;
   /** Defaults to size. */
   height?: number;
+  /** Defaults to a radius that suits the size. */
+  radius?: number;
   /** plain leaves the tile color out from behind a library picture. */
   shape?: 'tile' | 'circle' | 'plain';
   /** Gray and faint, for a food that was not chosen or is unavailable. */
@@ -26,6 +28,7 @@ export function FoodPicture({
   food,
   size,
   height = size,
+  radius = Math.min(RADII.card, (height ?? Infinity) / 4),
   shape = 'tile',
   isMuted = false,
 }: Props): ReactElement {
@@ -34,14 +37,13 @@ export function FoodPicture({
   const isArtwork = source !== null && food.image.type === 'library';
   const resizeMode = isArtwork ? 'contain' : 'cover';
   const hasTile = shape !== 'plain' || !isArtwork;
-  const tileRadius = Math.min(RADII.card, (height ?? Infinity) / 4);
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
         size === undefined ? styles.square : { width: size, height },
-        { borderRadius: shape === 'circle' ? RADII.pill : tileRadius },
+        { borderRadius: shape === 'circle' ? RADII.pill : radius },
         hasTile && { backgroundColor: isMuted ? colors.border : tileColors[food.tileColor] },
         isMuted && styles.muted,
       ]}

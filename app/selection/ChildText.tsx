@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text } from '../ui/Text';
+import { LINE_HEIGHT_RATIO } from './textFit';
+import { useChildMetrics } from './useChildMetrics';
+
+/** The child's type starts large, and shares a screen that does not scroll. */
+const MAX_FONT_SCALE = 1.3;
+
+interface Props {
+  variant: 'title' | 'body';
+  children: string;
+}
+
+export function ChildText({ variant, children }: Props): ReactElement {
+  const fontSize = useChildMetrics().fontSizes[variant];
+  const isTitle = variant === 'title';
+  return (
+    <Text
+      role={isTitle ? 'heading' : undefined}
+      variant={variant}
+      color={isTitle ? 'textPrimary' : 'textSecondary'}
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={{ flexShrink: 0, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+    >
+      {children}
+    </Text>
+  );
+}

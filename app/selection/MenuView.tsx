@@ -1,0 +1,138 @@
+import type { Selections } from '@child-meal-menu/contracts/menu';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import Hand from 'lucide-react-native/icons/hand';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChildScreen } from './ChildScreen';
+import { getFirstSectionIndex } from './firstSection';
+import { getMenuLayout, type Frame } from './menuLayout';
+import { NotNowConfirmation } from './NotNowConfirmation';
+import { countSlots } from './pickLimit';
+import { PictureButton } from './PictureButton';
+import { REPEAT_TAP_WINDOW_MS } from './repeatTap';
+import { SectionPager } from './SectionPager';
+import { SectionTitle } from './SectionTitle';
+import { SelectionBar } from './SelectionBar';
+import { useChildMetrics } from './useChildMetrics';
+import { useSafeAreaSize } from './useSafeAreaSize';
+import { useSelections, type SelectionOptions } from './useSelections';
+import { useTimeout } from './useTimeout';
+
+interface Props extends SelectionOptions {
+  onDone(selections: Selections): void;
+  /** Called after the child has confirmed Not now. */
+  onNotNow(): void;
+  /** The parent's way out when the menu runs on the phone. It gets at least 144 × 62 dp. */
+  exitControl?: ReactNode;
+}
+
+/** The child's menu. It fills the window; give it the menu's id as its key. */
+export function MenuView({
+  onDone,
+  onNotNow,
+  exitControl,
+  ...selectionOptions
+}: Props): ReactElement {
+  const { menu } = selectionOptions;
+  const [selections, toggleSelection] = useSelections(selectionOptions);
+  const [sectionIndex, setSectionIndex] = useState(() => getFirstSectionIndex(menu));
+  // While resuming, the second tap of a double tap on the confirmation must not reach a food.
+  const [phase, setPhase] = useState<'choosing' | 'confirming' | 'resuming'>('choosing');
+  useTimeout(() => setPhase('choosing'), phase === 'resuming' ? REPEAT_TAP_WINDOW_MS : null);
+
+  const hasPageButtons = menu.sections.length > 1;
+  const layout = getMenuLayout({
+    area: useSafeAreaSize(),
+    metrics: useChildMetrics(),
+    hasPageButtons,
+    hasExitControl: Boolean(exitControl),
+  });
+  const section = menu.sections[sectionIndex];
+  const isLastSection = sectionIndex === menu.sections.length - 1;
+
+  if (phase === 'confirming') {
+    return (
+      <NotNowConfirmation menu={menu} onConfirm={onNotNow} onCancel={() => setPhase('resuming')} />
+    );
+  }
+  return (
+    <ChildScreen>
+      <Region frame={layout.notNow}>
+        <PictureButton icon={Hand} label="Not now" onPress={() => setPhase('confirming')} />
+      </Region>
+      <Region frame={layout.exit}>
+        <View style={styles.centered}>{exitControl}</View>
+      </Region>
+      <Region frame={layout.bar}>
+        <SelectionBar
+          menu={menu}
+          selections={selections}
+          sectionIndex={sectionIndex}
+          maxWidth={layout.bar.width}
+          height={layout.bar.height}
+        />
+      </Region>
+      <Region frame={layout.title}>
+        {section && (
+          <SectionTitle
+            name={section.name}
+            slotCount={countSlots(section, menu.unavailableFoodIds)}
+            size={layout.title}
+          />
+        )}
+      </Region>
+      <Region frame={layout.pager}>
+        <SectionPager
+          menu={menu}
+          selections={selections}
+          sectionIndex={sectionIndex}
+          size={layout.pager}
+          onSectionChange={setSectionIndex}
+          onToggle={toggleSelection}
+        />
+      </Region>
+      {hasPageButtons && (
+        <>
+          <Region frame={layout.back}>
+            <PictureButton
+              icon={ArrowLeft}
+              label="Back"
+              isDisabled={sectionIndex === 0}
+              onPress={() => setSectionIndex(sectionIndex - 1)}
+            />
+          </Region>
+          <Region frame={layout.next}>
+            <PictureButton
+              icon={ArrowRight}
+              label="Next"
+              variant="primary"
+              isDisabled={isLastSection}
+              onPress={() => setSectionIndex(sectionIndex + 1)}
+            />
+          </Region>
+        </>
+      )}
+      <Region frame={layout.done}>
+        <PictureButton
+          icon={Check}
+          label="Done"
+          variant={isLastSection ? 'primary' : 'secondary'}
+          isDisabled={selections.every(({ foodIds }) => foodIds.length === 0)}
+          onPress={() => onDone(selections)}
+        />
+      </Region>
+      {phase === 'resuming' && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </ChildScreen>
+  );
+}
+
+function Region({ frame, children }: { frame: Frame; children: ReactNode }): ReactElement {
+  return <View style={[styles.region, frame]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  region: { position: 'absolute', justifyContent: 'center' },
+  centered: { alignItems: 'center' },
+});

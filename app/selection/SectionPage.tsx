@@ -1,0 +1,99 @@
+import type { Food } from '@child-meal-menu/contracts/food';
+import type { Section } from '@child-meal-menu/contracts/menu';
+import { memo, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '../ui/theme';
+import type { Size } from '../ui/useLayoutSize';
+import { FoodGrid } from './FoodGrid';
+import { getGridLayout } from './gridLayout';
+import { MenuTile } from './MenuTile';
+import { describePickLimit } from './pickLimit';
+import type { ToggleStatus } from './toggleFood';
+import { useChildMetrics } from './useChildMetrics';
+import type { ToggleSelection } from './useSelections';
+import { useTileLayout } from './useTileLayout';
+import { useTimeout } from './useTimeout';
+
+const OUTLINE_DURATION_MS = 1500;
+
+interface Props extends Size {
+  section: Section;
+  selectedFoodIds: string[];
+  unavailableFoodIds: string[];
+  isMotionReduced: boolean;
+  onToggle: ToggleSelection;
+  onHoldChange(isHeld: boolean): void;
+}
+
+function Page({
+  section,
+  width,
+  height,
+  selectedFoodIds,
+  unavailableFoodIds,
+  isMotionReduced,
+  onToggle,
+  onHoldChange,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const { margin, gap } = useChildMetrics();
+  const grid = getGridLayout(
+    section.foods.length,
+    { width: width - 2 * margin, height: height - gap - margin },
+    gap,
+  );
+  const tileLayout = useTileLayout(section.foods, grid.tile);
+  const [isOutlined, setIsOutlined] = useState(false);
+  useTimeout(() => setIsOutlined(false), isOutlined ? OUTLINE_DURATION_MS : null);
+
+  function toggleTile(food: Food): ToggleStatus {
+    const status = onToggle(section, food);
+    setIsOutlined(status === 'limitReached' && isMotionReduced);
+    if (status === 'limitReached') {
+      AccessibilityInfo.announceForAccessibility(describePickLimit(section.pickLimit));
+    }
+    return status;
+  }
+
+  const outlineOffset = gap * 0.8;
+  const outline = {
+    inset: -outlineOffset,
+    borderWidth: gap / 4,
+    borderRadius: tileLayout.radius + outlineOffset,
+    borderColor: colors.chartBar,
+  };
+  return (
+    <ScrollView
+      scrollEnabled={grid.isScrollable}
+      contentContainerStyle={[styles.content, { paddingTop: gap, paddingBottom: margin }]}
+    >
+      <View role="group" aria-label={section.name}>
+        {isOutlined && <View testID="full-section-outline" style={[styles.outline, outline]} />}
+        <FoodGrid
+          foods={section.foods}
+          columnCount={grid.columnCount}
+          gap={gap}
+          renderFood={(food) => (
+            <MenuTile
+              key={food.id}
+              food={food}
+              layout={tileLayout}
+              isSelected={selectedFoodIds.includes(food.id)}
+              isUnavailable={unavailableFoodIds.includes(food.id)}
+              isShakeEnabled={!isMotionReduced}
+              onToggle={() => toggleTile(food)}
+              onHoldChange={onHoldChange}
+            />
+          )}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+export const SectionPage = memo(Page);
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  outline: { position: 'absolute' },
+});

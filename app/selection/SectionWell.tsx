@@ -1,0 +1,93 @@
+import type { Food } from '@child-meal-menu/contracts/food';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FoodPicture } from '../ui/FoodPicture';
+import { Text } from '../ui/Text';
+import { RADII, useTheme } from '../ui/theme';
+import type { Size } from '../ui/useLayoutSize';
+import { getSlotSize } from './selectionBarLayout';
+import { LINE_HEIGHT_RATIO } from './textFit';
+import { Well } from './Tray';
+
+const MIN_FONT_SIZE = 12;
+/** A well narrower than this many em is collapsed, and shows its slots without the name. */
+const MIN_NAMED_WIDTH_EM = 4;
+
+interface Props extends Size {
+  name: string;
+  /** The picks, in the order in which they were made. */
+  foods: Food[];
+  slotCount: number;
+  isCurrent: boolean;
+  radius: number;
+}
+
+export function SectionWell({
+  name,
+  foods,
+  slotCount,
+  isCurrent,
+  width,
+  height,
+  radius,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const padding = Math.round(Math.min(width, height) / 11);
+  const gap = Math.round(padding / 2);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(height / 6));
+  const labelHeight = width >= fontSize * MIN_NAMED_WIDTH_EM ? fontSize * LINE_HEIGHT_RATIO : 0;
+  const slotArea = { width: width - 2 * padding, height: height - 2 * padding - labelHeight };
+  const slotSize = getSlotSize(slotCount, slotArea, gap);
+  const emptySlot = {
+    width: slotSize,
+    height: slotSize,
+    borderWidth: slotSize > 32 ? 2.5 : 1.5,
+    borderColor: colors.chartBar,
+  };
+  const outline = {
+    borderWidth: Math.round(height / 28),
+    borderRadius: radius,
+    borderColor: colors.accent,
+  };
+  const foodNames = foods.map((food) => food.name).join(', ');
+  return (
+    <Well
+      accessible
+      role="img"
+      aria-label={`${name}: ${foodNames || 'nothing chosen'}`}
+      style={{ width, height, borderRadius: radius }}
+    >
+      <View style={[styles.slots, { width: slotArea.width + 1, gap }]}>
+        {Array.from({ length: slotCount }, (_, index) =>
+          foods[index] ? (
+            <FoodPicture key={foods[index].id} food={foods[index]} size={slotSize} shape="circle" />
+          ) : (
+            <View key={index} style={[styles.emptySlot, emptySlot]} />
+          ),
+        )}
+      </View>
+      {labelHeight > 0 && (
+        <Text
+          variant="label"
+          color={isCurrent ? 'accent' : 'textSecondary'}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={{
+            maxWidth: slotArea.width,
+            marginTop: gap / 2,
+            fontSize,
+            lineHeight: labelHeight,
+          }}
+        >
+          {name}
+        </Text>
+      )}
+      {isCurrent && <View style={[StyleSheet.absoluteFill, outline]} />}
+    </Well>
+  );
+}
+
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  emptySlot: { borderStyle: 'dashed', borderRadius: RADII.pill, opacity: 0.65 },
+});

@@ -1,0 +1,66 @@
+import { getSelectedFoodIds, type Menu, type Selections } from '@child-meal-menu/contracts/menu';
+import type { ReactElement } from 'react';
+import { countSlots } from './pickLimit';
+import { SectionWell } from './SectionWell';
+import { getWellWidths } from './selectionBarLayout';
+import { Tray } from './Tray';
+import { useChildMetrics } from './useChildMetrics';
+
+/** A well's preferred width, in well heights: a base plus a share for each slot. */
+const WELL_BASE_RATIO = 0.6;
+const WELL_SLOT_RATIO = 0.62;
+
+interface Props {
+  menu: Menu;
+  selections: Selections;
+  sectionIndex: number;
+  maxWidth: number;
+  height: number;
+}
+
+/** The plate at the top of the menu, with every section's picks and empty slots. */
+export function SelectionBar({
+  menu,
+  selections,
+  sectionIndex,
+  maxWidth,
+  height,
+}: Props): ReactElement {
+  const { gap, radius } = useChildMetrics();
+  const rimWidth = Math.max(4, gap * 0.4);
+  const wellHeight = height - 2 * rimWidth;
+  const slotCounts = menu.sections.map((section) => countSlots(section, menu.unavailableFoodIds));
+  const wellWidths = getWellWidths(
+    slotCounts.map(
+      (slotCount) => wellHeight * (WELL_BASE_RATIO + WELL_SLOT_RATIO * Math.max(1, slotCount)),
+    ),
+    sectionIndex,
+    maxWidth - rimWidth * (menu.sections.length + 1),
+  );
+  return (
+    <Tray
+      style={{
+        flexDirection: 'row',
+        alignSelf: 'center',
+        gap: rimWidth,
+        padding: rimWidth,
+        borderRadius: radius,
+      }}
+    >
+      {menu.sections.map((section, index) => (
+        <SectionWell
+          key={section.id}
+          name={section.name}
+          foods={getSelectedFoodIds(selections, section.id).flatMap((foodId) =>
+            section.foods.filter((food) => food.id === foodId),
+          )}
+          slotCount={slotCounts[index] ?? 0}
+          isCurrent={index === sectionIndex}
+          width={wellWidths[index] ?? 0}
+          height={wellHeight}
+          radius={radius - rimWidth}
+        />
+      ))}
+    </Tray>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Size } from '../ui/useLayoutSize';
+
+const MAX_TILE_ASPECT_RATIO = 1.2;
+/** The share of a tile's height that is left for the picture above the name. */
+const PICTURE_HEIGHT_RATIO = 0.84;
+/** Below this width a name is unreadable, so the grid scrolls instead. Only a phone gets there. */
+const MIN_TILE_WIDTH = 88;
+
+interface GridLayout {
+  columnCount: number;
+  tile: Size;
+  isScrollable: boolean;
+}
+
+/** Returns the cell size for each possible column count, most columns first. */
+export function listGridOptions(
+  itemCount: number,
+  area: Size,
+  gap: number,
+): (Size & { columnCount: number })[] {
+  return Array.from({ length: itemCount }, (_, index) => {
+    const rowCount = index + 1;
+    const columnCount = Math.ceil(itemCount / rowCount);
+    return {
+      columnCount,
+      width: divideLength(area.width, columnCount, gap),
+      height: divideLength(area.height, rowCount, gap),
+    };
+  });
+}
+
+/** Returns the grid in which itemCount tiles show the largest pictures within area. */
+export function getGridLayout(
+  itemCount: number,
+  area: Size,
+  gap: number,
+  maxTileWidth = Infinity,
+): GridLayout {
+  const options = listGridOptions(itemCount, area, gap).map((cell) => {
+    const width = Math.min(cell.width, cell.height * MAX_TILE_ASPECT_RATIO, maxTileWidth);
+    return createLayout(cell.columnCount, width, cell.height);
+  });
+  const largest = options.reduce((best, option) =>
+    getPictureSize(option) > getPictureSize(best) ? option : best,
+  );
+  if (getPictureSize(largest) >= MIN_TILE_WIDTH) {
+    return largest;
+  }
+  const columnCount = Math.max(1, Math.floor((area.width + gap) / (MIN_TILE_WIDTH + gap)));
+  const tileWidth = divideLength(area.width, columnCount, gap);
+  return {
+    ...createLayout(Math.min(columnCount, itemCount), tileWidth, Infinity),
+    isScrollable: true,
+  };
+}
+
+function createLayout(columnCount: number, tileWidth: number, maxTileHeight: number): GridLayout {
+  const width = Math.floor(tileWidth);
+  const height = Math.min(maxTileHeight, Math.floor(width * MAX_TILE_ASPECT_RATIO));
+  return { columnCount, tile: { width, height }, isScrollable: false };
+}
+
+function getPictureSize({ tile }: GridLayout): number {
+  return Math.min(tile.width, tile.height * PICTURE_HEIGHT_RATIO);
+}
+
+function divideLength(length: number, partCount: number, gap: number): number {
+  return Math.floor((length - gap * (partCount - 1)) / partCount);
+}
