@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '../ui/Text';
+import type { ColorName } from '../ui/theme';
 import { LINE_HEIGHT_RATIO } from './textFit';
 import { useChildMetrics } from './useChildMetrics';
 
@@ -8,20 +9,21 @@ const MAX_FONT_SCALE = 1.3;
 
 interface Props {
   variant: 'title' | 'body';
+  color?: ColorName;
   children: string;
 }
 
-export function ChildText({ variant, children }: Props): ReactElement {
+export function ChildText({ variant, color, children }: Props): ReactElement {
   const fontSize = useChildMetrics().fontSizes[variant];
   const isTitle = variant === 'title';
   return (
     <Text
       role={isTitle ? 'heading' : undefined}
       variant={variant}
-      color={isTitle ? 'textPrimary' : 'textSecondary'}
+      color={color ?? (isTitle ? 'textPrimary' : 'textSecondary')}
       align="center"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={{ flexShrink: 0, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+      style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
     >
       {children}
     </Text>

@@ -4,7 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../ui/theme';
 import type { Size } from '../ui/useLayoutSize';
-import { FoodGrid } from './FoodGrid';
+import { Grid } from './Grid';
 import { getGridLayout } from './gridLayout';
 import { MenuTile } from './MenuTile';
 import { describePickLimit } from './pickLimit';
@@ -69,11 +69,11 @@ function Page({
     >
       <View role="group" aria-label={section.name}>
         {isOutlined && <View testID="full-section-outline" style={[styles.outline, outline]} />}
-        <FoodGrid
-          foods={section.foods}
+        <Grid
+          items={section.foods}
           columnCount={grid.columnCount}
           gap={gap}
-          renderFood={(food) => (
+          renderItem={(food) => (
             <MenuTile
               key={food.id}
               food={food}

@@ -19,19 +19,14 @@ interface Props {
 
 /** What the child sees after Done or Not now. It fills the window. */
 export function SentView({ title, foods, corner }: Props): ReactElement {
-  const { margin, iconSize, fontSizes } = useChildMetrics();
+  const { iconSize } = useChildMetrics();
   const area = useSafeAreaSize();
-  const checkSize = 2 * iconSize;
-  const maxSize = {
-    width: area.width - 2 * margin,
-    height: area.height - checkSize - 1.25 * fontSizes.title - 5 * margin,
-  };
   return (
     <MessageScreen announcement={title} corner={corner}>
-      <CheckMark isChecked size={checkSize} />
+      <CheckMark isChecked size={2 * iconSize} />
       <ChildText variant="title">{title}</ChildText>
       {foods.length > 0 ? (
-        <ChoiceSummary foods={foods} maxSize={maxSize} />
+        <ChoiceSummary foods={foods} />
       ) : (
         <BadgedPlate width={Math.min(area.width, area.height) / 2} icon={Hand} />
       )}

@@ -1,0 +1,29 @@
+import type { Menu } from '@child-meal-menu/contracts/menu';
+import type { ReactElement } from 'react';
+import { MenuView } from '../selection/MenuView';
+import { useValue } from '../storage/hooks';
+import type { ChildClient } from './childClient';
+import { IS_SPEECH_ENABLED, SELECTIONS } from './childState';
+import { saveSelections, submitChoice, submitEmptyChoice } from './submitChoice';
+
+export function MenuScreen({ client, menu }: { client: ChildClient; menu: Menu }): ReactElement {
+  const isSpeechEnabled = useValue(client.store, IS_SPEECH_ENABLED);
+
+  /** The menu stays open with its picks, and the next tap writes them again. */
+  function logFailure(error: unknown): void {
+    client.services.logger.logError('Writing the selections failed', error);
+  }
+
+  return (
+    <MenuView
+      menu={menu}
+      initialSelections={client.store.getValue(SELECTIONS)}
+      isSpeechEnabled={isSpeechEnabled}
+      onSelectionsChange={(selections) =>
+        void saveSelections(client, menu.id, selections).catch(logFailure)
+      }
+      onDone={(selections) => void submitChoice(client, menu.id, selections).catch(logFailure)}
+      onNotNow={() => void submitEmptyChoice(client, menu.id).catch(logFailure)}
+    />
+  );
+}
