@@ -2,11 +2,13 @@
 export const DEV_SOCKET_PATH = '/dev/socket';
 export const PREVIEW_BASE_PATH = '/preview/';
 
+/** The demo family signs in by itself, so the inbox leaves out emails to this domain. */
+export const DEMO_EMAIL_DOMAIN = 'demo.example.com';
+
 export type DeviceName = 'phone' | 'tablet';
 
 export interface DevEmail {
   recipient: string;
-  subject: string;
   signInUrl: string;
   signInCode: string;
 }

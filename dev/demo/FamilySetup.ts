@@ -1,0 +1,33 @@
+import type { Food } from '@child-meal-menu/contracts/food';
+import type { MealSlot } from '@child-meal-menu/contracts/menu';
+import type { SetupStep } from '../../app/parent/onboarding/setupStep';
+
+/** A library id, a library id with changed fields, or a complete custom food. */
+export type FoodSetup = string | (Partial<Food> & Pick<Food, 'id'>);
+
+export interface MenuSetup {
+  title: string;
+  /** The default is dinner. */
+  slot?: MealSlot;
+  /** The default pickLimit is 1. */
+  sections: { name: string; pickLimit?: number; foodIds: string[] }[];
+}
+
+/** The state of a phone and a tablet, as plain data. The demo and the tests start from one. */
+export interface FamilySetup {
+  /** The default is paired. fresh leaves both devices new, and ignores the other fields. */
+  stage?: 'fresh' | 'signedIn' | 'paired';
+  /** The default is parent@example.com. */
+  email?: string;
+  /** The default is Sam. */
+  nickname?: string;
+  /** The default is complete. */
+  setupStep?: SetupStep;
+  isSpeechEnabled?: boolean;
+  /** May exceed the free tier's limit. The kitchen also gets every library food that a menu names. */
+  foods?: FoodSetup[];
+  savedMenus?: MenuSetup[];
+  sentMenu?: MenuSetup;
+  /** The child's answer to sentMenu. An empty array is "Not now". */
+  chosenFoodIds?: string[];
+}

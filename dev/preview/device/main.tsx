@@ -1,0 +1,37 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { createRoot } from 'react-dom/client';
+import { connectToDevServer } from '../devConnection';
+import { initializeDevicesOnce } from '../deviceStorage';
+import { readOfflineSetting, writeOfflineSetting } from '../offlineSetting';
+import { getPushToken } from '../pushTokens';
+import { createBrowserServices } from './browserServices';
+import { startPushDelivery } from './pushDelivery';
+import { startStatusBar } from './statusBar';
+
+const deviceName =
+  new URLSearchParams(location.search).get('name') === 'tablet' ? 'tablet' : 'phone';
+
+const [connection] = await Promise.all([
+  connectToDevServer(),
+  LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+  // A phone has its fonts before the first frame.
+  ...[...document.fonts].map((font) => font.load()),
+]);
+
+// Skia reads the CanvasKit global at import time, so the app's modules are imported after it loads.
+const [{ App }, { initializeDevices }] = await Promise.all([
+  import('../../../app/App'),
+  import('./initializeDevices'),
+]);
+await initializeDevicesOnce(() => initializeDevices(connection));
+
+const services = await createBrowserServices(deviceName, connection.clock);
+startStatusBar(services);
+startPushDelivery(connection, services, getPushToken(deviceName));
+services.network.setOffline(readOfflineSetting(deviceName));
+services.networkStatus.addListener((isConnected) => writeOfflineSetting(deviceName, !isConnected));
+window.services = services;
+window.prepareServices?.(services);
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

@@ -1,0 +1,26 @@
+import { deleteDB } from 'idb';
+
+const INITIALIZED_KEY = 'areDevicesInitialized';
+
+/** Calls initializeDevices once per browser profile, even if both devices launch together. */
+export async function initializeDevicesOnce(initializeDevices: () => Promise<void>): Promise<void> {
+  await navigator.locks.request(INITIALIZED_KEY, async () => {
+    if (localStorage.getItem(INITIALIZED_KEY) === null) {
+      // An interrupted initialization may have left data.
+      await eraseDevices();
+      await initializeDevices();
+      markDevicesInitialized();
+    }
+  });
+}
+
+export function markDevicesInitialized(): void {
+  localStorage.setItem(INITIALIZED_KEY, 'true');
+}
+
+/** Erases the databases, files and secrets of both devices. */
+export async function eraseDevices(): Promise<void> {
+  localStorage.clear();
+  const databases = await indexedDB.databases();
+  await Promise.all(databases.map(({ name = '' }) => deleteDB(name)));
+}
