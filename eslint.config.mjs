@@ -11,7 +11,7 @@ export default defineConfig(
   globalIgnores(['android', 'ios', '.dev', 'coverage', 'test-results', '**/dist']),
   { linterOptions: { noInlineConfig: true } },
   js.configs.recommended,
-  { rules: { curly: 'error', eqeqeq: 'error', 'max-lines': ['error', 250] } },
+  { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'max-lines': ['error', 250] } },
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: {
@@ -49,6 +49,11 @@ export default defineConfig(
         { considerDefaultExhaustiveForUnions: true },
       ],
     },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter's pattern.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['{app,dev}/**/*.{ts,tsx}'],

@@ -1,0 +1,49 @@
+import { expect, type Page } from '@playwright/test';
+import { test } from './fixtures/test';
+
+test.use({ viewport: { width: 1440, height: 900 }, isMobile: false });
+
+async function openPreview(page: Page) {
+  await page.goto('/');
+  const phone = page.frameLocator('iframe[name="phone"]');
+  const kitchenTab = phone.getByRole('tab', { name: 'Kitchen' });
+  await kitchenTab.waitFor({ timeout: 60_000 });
+  return { phone, kitchenTab, tablet: page.frameLocator('iframe[name="tablet"]') };
+}
+
+test('Start fresh gives a phone that is signed out', async ({ page }) => {
+  const { phone, kitchenTab } = await openPreview(page);
+
+  await page.getByRole('button', { name: 'Start fresh' }).click();
+
+  await kitchenTab.waitFor({ state: 'detached' });
+  await phone.locator('body:has(#status-bar):not(:has(#splash-screen))').waitFor();
+  await expect(kitchenTab).toBeHidden();
+});
+
+test('advancing the clock in the side panel advances both devices', async ({ page }) => {
+  const { phone, tablet } = await openPreview(page);
+
+  await page.getByRole('button', { name: '+1 hour' }).click();
+
+  await expect(phone.locator('#status-bar')).toHaveAttribute('data-time', /^6:3/);
+  await expect(tablet.locator('#status-bar')).toHaveAttribute('data-time', /^6:3/);
+});
+
+test('the Online switch takes one device offline', async ({ page }) => {
+  const { phone, tablet } = await openPreview(page);
+
+  await page.getByRole('group', { name: 'Child’s tablet' }).getByRole('switch').uncheck();
+
+  await expect(tablet.locator('#status-bar')).toHaveAttribute('data-offline');
+  await expect(phone.locator('#status-bar')).not.toHaveAttribute('data-offline');
+});
+
+test('a device stays offline through a restart', async ({ openDevice }) => {
+  const tablet = await openDevice('tablet');
+  await tablet.setOffline(true);
+
+  await tablet.restart();
+
+  await expect(tablet.page.locator('#status-bar')).toHaveAttribute('data-offline');
+});
