@@ -2,6 +2,8 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ChildApp } from './child/ChildApp';
+import { JoinScreen } from './child/JoinScreen';
 import { ParentApp } from './parent/ParentApp';
 import { createRuntime, type Runtime } from './runtime';
 import type { Services } from './services/Services';
@@ -45,6 +47,12 @@ function CurrentRole({ runtime }: { runtime: Runtime }): ReactNode {
       return null;
     case 'failed':
       return <RecoveryScreen onRetry={() => void runtime.load()} />;
+    case 'joining':
+      return (
+        <JoinScreen installation={state.installation} isRoleFixed={state.session.isRoleFixed} />
+      );
+    case 'child':
+      return <ChildApp client={state.client} />;
     case 'parent':
       return <ParentApp client={state.client} />;
   }
