@@ -29,6 +29,16 @@ function formatBlurAttribute(context: Context, path: Path, blur: number, strokeW
   return ` filter="url(#${filterId})"`;
 }
 
+/**
+ * Rounds the values so that single-precision floats hold them exactly. resvg 2.6 computes the pixel
+ * size of a filter region twice, and aborts when a rounding error makes the results differ.
+ */
+function formatScaleTransform(x: number, y: number, scale: number): string {
+  const exactScale = Math.round(scale * 64) / 64;
+  const center = CANVAS_SIZE / 2;
+  return `translate(${Math.round(x)} ${Math.round(y)}) scale(${exactScale}) translate(${-center} ${-center})`;
+}
+
 function formatClip(context: Context, path: Path, content: Drawing): string {
   const clipId = addDefinition(
     context,
@@ -78,7 +88,7 @@ function formatDrawing(context: Context, drawing: Drawing): string {
       return formatClip(context, drawing.path, drawing.content);
     case 'scale': {
       const { x, y, scale, content } = drawing;
-      const transform = `translate(${x} ${y}) scale(${scale}) translate(${-CANVAS_SIZE / 2} ${-CANVAS_SIZE / 2})`;
+      const transform = formatScaleTransform(x, y, scale);
       const scaledContext = { ...context, transform: `${context.transform} ${transform}` };
       return `<g transform="${transform}">${formatDrawing(scaledContext, content)}</g>`;
     }
