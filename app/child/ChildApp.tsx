@@ -10,7 +10,7 @@ import { getChildView } from './childView';
 import { DeliveryIcon } from './DeliveryIcon';
 import { MenuScreen } from './MenuScreen';
 import { PlateMessage } from './PlateMessage';
-import { useRenderAt } from './useRenderAt';
+import { useRenderAt } from '../time/useRenderAt';
 import { WaitingScreen } from './WaitingScreen';
 
 export function ChildApp({ client }: { client: ChildClient }): ReactElement {

@@ -12,7 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { useHardwareBack } from '../ui/useHardwareBack';
 import { CodeEntryView } from './CodeEntryView';
 import { PlateMessage } from './PlateMessage';
-import { useRenderAt } from './useRenderAt';
+import { useRenderAt } from '../time/useRenderAt';
 
 interface Props {
   installation: Installation;

@@ -1,6 +1,7 @@
 import type { Menu } from '@child-meal-menu/contracts/menu';
 import type { Reader } from '../storage/definitions';
 import { HOUR_MS } from '../time/durations';
+import { getPeriodEnd } from '../time/period';
 import {
   CANCELLED_AT,
   CHILD_OUTBOX,
@@ -46,11 +47,6 @@ export function getChildView(reader: Reader, now: number): ChildView {
 
   const endsAt = getPeriodEnd(submittedAt, CHOICE_SUMMARY_DURATION_MS, now);
   return { type: 'waiting', lastChoice: endsAt ? lastChoice : null, endsAt };
-}
-
-/** Returns the end of the period if now is inside it. A clock that was set back is outside it. */
-function getPeriodEnd(start: number | null, durationMs: number, now: number): number | null {
-  return start !== null && now >= start && now < start + durationMs ? start + durationMs : null;
 }
 
 function getLastChoiceStatus(reader: Reader): ChoiceStatus | null {

@@ -13,8 +13,9 @@ export function saveSelections(
   selections: Selections,
 ): Promise<void> {
   return store.write((transaction) => {
-    if (transaction.getValue(OPEN_MENU)?.menu.id === menuId)
+    if (transaction.getValue(OPEN_MENU)?.menu.id === menuId) {
       transaction.setValue(SELECTIONS, selections);
+    }
   });
 }
 

@@ -18,7 +18,7 @@ import { SelectionBar } from './SelectionBar';
 import { useChildMetrics } from './useChildMetrics';
 import { useSafeAreaSize } from './useSafeAreaSize';
 import { useSelections, type SelectionOptions } from './useSelections';
-import { useTimeout } from './useTimeout';
+import { useTimedFlag } from './useTimedFlag';
 
 interface Props extends SelectionOptions {
   onDone(selections: Selections): void;
@@ -38,9 +38,8 @@ export function MenuView({
   const { menu } = selectionOptions;
   const [selections, toggleSelection] = useSelections(selectionOptions);
   const [sectionIndex, setSectionIndex] = useState(() => getFirstSectionIndex(menu));
-  // While resuming, the second tap of a double tap on the confirmation must not reach a food.
-  const [phase, setPhase] = useState<'choosing' | 'confirming' | 'resuming'>('choosing');
-  useTimeout(() => setPhase('choosing'), phase === 'resuming' ? REPEAT_TAP_WINDOW_MS : null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isInputBlocked, setIsInputBlocked] = useTimedFlag(REPEAT_TAP_WINDOW_MS);
 
   const hasPageButtons = menu.sections.length > 1;
   const layout = getMenuLayout({
@@ -52,15 +51,19 @@ export function MenuView({
   const section = menu.sections[sectionIndex];
   const isLastSection = sectionIndex === menu.sections.length - 1;
 
-  if (phase === 'confirming') {
-    return (
-      <NotNowConfirmation menu={menu} onConfirm={onNotNow} onCancel={() => setPhase('resuming')} />
-    );
+  /** The second tap of a double tap on the confirmation must not select the food under it. */
+  function resumeChoosing(): void {
+    setIsConfirming(false);
+    setIsInputBlocked(true);
+  }
+
+  if (isConfirming) {
+    return <NotNowConfirmation menu={menu} onConfirm={onNotNow} onCancel={resumeChoosing} />;
   }
   return (
     <ChildScreen>
       <Region frame={layout.notNow}>
-        <PictureButton icon={Hand} label="Not now" onPress={() => setPhase('confirming')} />
+        <PictureButton icon={Hand} label="Not now" onPress={() => setIsConfirming(true)} />
       </Region>
       <Region frame={layout.exit}>
         <View style={styles.centered}>{exitControl}</View>
@@ -123,7 +126,7 @@ export function MenuView({
           onPress={() => onDone(selections)}
         />
       </Region>
-      {phase === 'resuming' && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </ChildScreen>
   );
 }

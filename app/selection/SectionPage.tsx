@@ -1,6 +1,6 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import type { Section } from '@child-meal-menu/contracts/menu';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../ui/theme';
 import type { Size } from '../ui/useLayoutSize';
@@ -12,7 +12,7 @@ import type { ToggleStatus } from './toggleFood';
 import { useChildMetrics } from './useChildMetrics';
 import type { ToggleSelection } from './useSelections';
 import { useTileLayout } from './useTileLayout';
-import { useTimeout } from './useTimeout';
+import { useTimedFlag } from './useTimedFlag';
 
 const OUTLINE_DURATION_MS = 1500;
 
@@ -43,8 +43,7 @@ function Page({
     gap,
   );
   const tileLayout = useTileLayout(section.foods, grid.tile);
-  const [isOutlined, setIsOutlined] = useState(false);
-  useTimeout(() => setIsOutlined(false), isOutlined ? OUTLINE_DURATION_MS : null);
+  const [isOutlined, setIsOutlined] = useTimedFlag(OUTLINE_DURATION_MS);
 
   function toggleTile(food: Food): ToggleStatus {
     const status = onToggle(section, food);

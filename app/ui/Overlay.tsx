@@ -3,6 +3,8 @@ import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface Props {
+  /** The accessible name. */
+  label: string;
   /** Called for Android's Back. */
   onRequestClose(): void;
   children: ReactNode;
@@ -13,7 +15,7 @@ interface Props {
  * blocks a second Modal, a picker or a share sheet until it has been dismissed. FullWindowOverlay
  * presents nothing, so any of those can open in the same press that closes this overlay.
  */
-export function Overlay({ onRequestClose, children }: Props): ReactElement {
+export function Overlay({ label, onRequestClose, children }: Props): ReactElement {
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
@@ -21,6 +23,7 @@ export function Overlay({ onRequestClose, children }: Props): ReactElement {
   }
   return (
     <Modal
+      aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -44,7 +44,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [slideDistance, 0] });
   return (
-    <Overlay onRequestClose={onClose}>
+    <Overlay label={props.title} onRequestClose={onClose}>
       <Animated.View
         aria-hidden={!isOpen}
         style={[

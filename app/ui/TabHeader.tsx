@@ -32,8 +32,10 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  titles: { flex: 1 },
+  // With large text, a wide trailing element wraps before a word of the title breaks.
+  titles: { flex: 1, minWidth: '65%' },
 });

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import { useServices } from '../services/ServicesContext';
+import { getPeriodEnd } from '../time/period';
+import { useRenderAt } from '../time/useRenderAt';
+
+/** Returns a flag that clears itself durationMs after it was last set, and its setter. */
+export function useTimedFlag(durationMs: number): [boolean, (isSet: boolean) => void] {
+  const { clock } = useServices();
+  const [startedAt, setStartedAt] = useState<number | null>(null);
+  const endsAt = getPeriodEnd(startedAt, durationMs, clock.now());
+  useRenderAt(endsAt);
+  return [endsAt !== null, (isSet) => setStartedAt(isSet ? clock.now() : null)];
+}
