@@ -13,6 +13,8 @@ import { CLEANUP_INTERVAL_MS, deleteExpiredData } from './maintenance/deleteExpi
 import { registerMaintenanceRoutes } from './maintenance/maintenanceRoutes';
 import { scheduleJob } from './maintenance/scheduleJob';
 import { registerMenuRoutes } from './menus/menuRoutes';
+import { registerAppLinkRoutes } from './pages/appLinkRoutes';
+import { registerPageRoutes } from './pages/pageRoutes';
 import { registerPairingRoutes } from './pairing/pairingRoutes';
 import { drainPushOutbox, PUSH_INTERVAL_MS } from './push/drainPushOutbox';
 import type { ServerContext } from './ServerContext';
@@ -61,5 +63,7 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
   registerSyncRoutes(server, context);
   registerEventSocket(server, context);
   registerMaintenanceRoutes(server, context);
+  registerPageRoutes(server, context);
+  registerAppLinkRoutes(server, context);
   return server;
 }

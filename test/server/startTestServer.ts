@@ -71,7 +71,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 /** Given a TestServer, starts another instance on the same data. Its stop() deletes nothing. */
 export async function startInstance(options: InstanceOptions): Promise<TestServer> {
   const { config, clock, mailer, notifier } = options;
-  const database = createDatabase(config.databaseUrl, POOL_SIZE);
+  const database = createDatabase(config.databaseUrl, { poolSize: POOL_SIZE });
   await migrateDatabase(database);
   const dependencies = { config, database, mailer, notifier, clock };
   let server = await createServer(dependencies);

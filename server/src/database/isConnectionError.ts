@@ -3,7 +3,8 @@ const CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|0800.|57P0.|53300)$/;
 
 /** pg and its pool give these errors no code. */
-const MESSAGE_PATTERN = /^Connection terminated|when trying to connect$|is not queryable$/;
+const MESSAGE_PATTERN =
+  /^Connection terminated|^Query read timeout|when trying to connect$|is not queryable$/;
 
 export function isConnectionError(error: { code?: string; message: string }): boolean {
   return CODE_PATTERN.test(error.code ?? '') || MESSAGE_PATTERN.test(error.message);
