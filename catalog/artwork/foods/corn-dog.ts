@@ -5,6 +5,8 @@ import { createEllipse, createTube, roughenPath } from '../kit/paths';
 import type { Random } from '../kit/random';
 
 const CORN_BATTER: Shades = ['#FBCB6C', '#E6982F', '#AC5716'];
+const BITTEN_BATTER = 'M-63 -140L63 -140L63 54C63 138 -63 138 -63 54Z';
+const SAUSAGE_INTERIOR: Shades = ['#F7A890', '#E4775E', '#A83A28'];
 
 export function drawFood(random: Random): Drawing {
   const drawStick = (transform: Transform): Drawing =>
@@ -25,16 +27,15 @@ export function drawFood(random: Random): Drawing {
     drawStick(whole),
     drawBatter(createTube('M0 -160L0 54', 126), whole),
     drawStick(bitten),
-    drawBatter('M-63 -140L63 -140L63 54C63 138 -63 138 -63 54Z', bitten),
+    drawBatter(BITTEN_BATTER, bitten),
     drawSolid(
       transformPath(roughenPath(random, createEllipse(0, -140, 62, 42), 1.6), bitten),
       'mozzarella',
       { depth: 5, texture: 'baked', shadow: 0.3 },
     ),
-    drawSolid(
-      transformPath(createEllipse(0, -141, 36, 25), bitten),
-      ['#F7A890', '#E4775E', '#A83A28'],
-      { depth: 6, edge: 1 },
-    ),
+    drawSolid(transformPath(createEllipse(0, -141, 36, 25), bitten), SAUSAGE_INTERIOR, {
+      depth: 6,
+      edge: 1,
+    }),
   ];
 }

@@ -17,17 +17,15 @@ const CHUNK_CENTERS: Point[] = [
   [226, 322],
   [292, 336],
 ];
+const SAUCE =
+  'M270 176C310 150 400 168 432 222C462 290 390 366 290 374C220 380 150 360 158 326C166 296 224 296 246 262C262 234 248 196 270 176Z';
 
 export function drawFood(random: Random): Drawing {
   return drawPlate(
     [
       drawSolid(createEllipse(180, 220, 122, 94), 'white', { depth: 30, shadowColor: '#2F8789' }),
       drawRiceGrains(random, scatterPoints(random, 180, 218, 116, 88, 14)),
-      drawSolid(
-        'M270 176C310 150 400 168 432 222C462 290 390 366 290 374C220 380 150 360 158 326C166 296 224 296 246 262C262 234 248 196 270 176Z',
-        CURRY,
-        { depth: 12, gloss: 0.55, texture: 'soft' },
-      ),
+      drawSolid(SAUCE, CURRY, { depth: 12, gloss: 0.55, texture: 'soft' }),
       CHUNK_CENTERS.map(([x, y]) =>
         drawSolid(
           roughenPath(

@@ -7,6 +7,7 @@ import { drawPlate, drawRamekin } from '../kit/vessels';
 import { createFlecks } from '../shapes/flecks';
 
 const CREPE: Shades = ['#FBD88E', '#E8A646', '#B0621E'];
+const ROLL = 'M-200 -64L216 -42C236 -36 236 36 216 42L-200 64Z';
 
 function drawSideDish(material: Material, x: number, y: number): Drawing {
   return scaleDrawing(
@@ -36,7 +37,7 @@ export function drawFood(random: Random): Drawing {
           0.5,
         ),
       }),
-      drawSolid(transformLocal('M-200 -64L216 -42C236 -36 236 36 216 42L-200 64Z'), CREPE, {
+      drawSolid(transformLocal(ROLL), CREPE, {
         depth: 22,
         texture: 'baked',
         shadow: 0.7,

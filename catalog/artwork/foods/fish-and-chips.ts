@@ -18,6 +18,8 @@ const CHIPS: Transform[] = [
   { x: 290, y: 302, rotate: -48 },
   { x: 376, y: 250, rotate: 14 },
 ];
+const TAIL =
+  'M318 140C350 116 360 78 386 58C400 76 398 100 396 114C414 118 438 130 446 150C414 164 376 158 340 178Z';
 
 export function drawFood(random: Random): Drawing {
   const blisters = transformPath(createFlecks(random, { radiusX: 166, radiusY: 60 }, 23, 10), {
@@ -26,15 +28,7 @@ export function drawFood(random: Random): Drawing {
     rotate: -26,
   });
   return drawPlate([
-    drawSolid(
-      roughenPath(
-        random,
-        'M318 140C350 116 360 78 386 58C400 76 398 100 396 114C414 118 438 130 446 150C414 164 376 158 340 178Z',
-        2,
-      ),
-      'breading',
-      { texture: 'crumb' },
-    ),
+    drawSolid(roughenPath(random, TAIL, 2), 'breading', { texture: 'crumb' }),
     drawSolid(roughenPath(random, extrudePath(FILLET, 0, 22), 3.4, 11), 'breading', {
       depth: 28,
       texture: 'crumb',

@@ -8,6 +8,7 @@ import { drawBowl } from '../kit/vessels';
 import { drawRiceGrains } from '../shapes/riceGrains';
 
 const SEASONED_RICE: Shades = ['#FFEDBC', '#F0CC82', '#BC8838'];
+const MOUND = 'M58 250C62 160 160 98 256 98C352 98 450 160 454 250C420 350 92 350 58 250Z';
 
 export function drawFood(random: Random): Drawing {
   const drawPea = ([x, y]: Point): Drawing =>
@@ -25,11 +26,7 @@ export function drawFood(random: Random): Drawing {
       shadow: 0.6,
     });
   return drawBowl('blue', [
-    drawSolid(
-      'M58 250C62 160 160 98 256 98C352 98 450 160 454 250C420 350 92 350 58 250Z',
-      SEASONED_RICE,
-      { depth: 30 },
-    ),
+    drawSolid(MOUND, SEASONED_RICE, { depth: 30 }),
     drawRiceGrains(random, createMoundPoints(random, 25, 102), SEASONED_RICE, 32),
     scatterPoints(random, 256, 216, 164, 96, 44).map((point, index) =>
       getCyclicItem([drawPea, drawCarrot, drawPea, drawEgg, drawCarrot], index)(point),

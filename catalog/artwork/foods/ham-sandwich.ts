@@ -13,14 +13,12 @@ const DRAPED_SLICES = [
 ];
 const HAM_FOLD =
   'M-188 48Q-156 34 -124 44Q-92 58 -62 44Q-30 34 0 44Q30 58 62 44Q92 34 124 44Q156 56 188 44';
+const FILLING_BACKGROUND = 'M-184 30L184 30L184 74L-184 74Z';
 
 function drawHam(transform: Transform): Drawing {
   const transformLocal = (path: Path): Path => transformPath(path, transform);
   return [
-    drawSolid(transformLocal('M-184 30L184 30L184 74L-184 74Z'), HAM_IN_SHADOW, {
-      depth: 4,
-      shadow: 0,
-    }),
+    drawSolid(transformLocal(FILLING_BACKGROUND), HAM_IN_SHADOW, { depth: 4, shadow: 0 }),
     DRAPED_SLICES.map(transformLocal).map((slice) =>
       drawSolid(slice, 'ham', {
         depth: 5,

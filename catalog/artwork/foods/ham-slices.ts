@@ -4,13 +4,14 @@ import { createBlob, createEllipse, extrudePath } from '../kit/paths';
 import type { Random } from '../kit/random';
 import { drawPlate } from '../kit/vessels';
 
+const MARBLING = 'M-104 -10Q-56 -30 -20 -4Q30 -16 44 -66M-20 -4Q-26 34 -62 58M8 -10Q56 20 108 4';
+const ROLL_SPIRAL = 'M2 2C-10 6 -12 -10 0 -12C20 -14 20 18 0 19C-28 20 -28 -24 0 -25Q16 -26 24 -18';
+const ROLL_EDGE = 'M22 -26Q120 -14 190 -100';
+
 export function drawFood(random: Random): Drawing {
   const drawSlice = (x: number, y: number): Drawing => {
     const outline = createBlob(random, x, y, 142, 92, { count: 12, jitter: 0.04, rotate: -10 });
-    const marbling = transformPath(
-      'M-104 -10Q-56 -30 -20 -4Q30 -16 44 -66M-20 -4Q-26 34 -62 58M8 -10Q56 20 108 4',
-      { x, y },
-    );
+    const marbling = transformPath(MARBLING, { x, y });
     return drawSolid(extrudePath(outline, 0, 5), 'ham', {
       depth: 5,
       texture: 'baked',
@@ -30,20 +31,12 @@ export function drawFood(random: Random): Drawing {
         texture: 'baked',
         gloss: 0.35,
         shadow: 0.8,
-        marks: drawStroke(transformPath('M22 -26Q120 -14 190 -100', { x, y }), '#C8624E', 5, 0.8),
+        marks: drawStroke(transformPath(ROLL_EDGE, { x, y }), '#C8624E', 5, 0.8),
       }),
       drawSolid(end, 'ham', {
         depth: 4,
         shadow: 0,
-        marks: drawStroke(
-          transformPath(
-            'M2 2C-10 6 -12 -10 0 -12C20 -14 20 18 0 19C-28 20 -28 -24 0 -25Q16 -26 24 -18',
-            { x, y },
-          ),
-          '#B84C54',
-          4.5,
-          0.9,
-        ),
+        marks: drawStroke(transformPath(ROLL_SPIRAL, { x, y }), '#B84C54', 4.5, 0.9),
       }),
     ];
   };

@@ -6,8 +6,7 @@ import { createTube } from '../kit/paths';
 const FRANKFURTER: Shades = ['#F58E66', '#D4522F', '#922818'];
 
 export function drawFood(): Drawing {
-  const transform = { x: 256, y: 252, rotate: -22 };
-  const transformLocal = (path: Path): Path => transformPath(path, transform);
+  const transformLocal = (path: Path): Path => transformPath(path, { x: 256, y: 252, rotate: -22 });
   return [
     drawGroundShadow(284, 350, 196, 38, -22),
     drawSolid(transformLocal(createTube('M-146 -52Q0 -66 146 -52', 104)), 'golden', {

@@ -18,15 +18,13 @@ const HALF_LID = 'M-150 -30C-140 -130 140 -130 150 -30Z';
 const CROSS_SECTION =
   'M-156 -36Q-150 -48 -130 -44C-80 -78 80 -78 130 -44Q150 -48 156 -36Q158 -22 144 -16L122 60Q118 72 104 72L-104 72Q-118 72 -122 60L-144 -16Q-158 -22 -156 -36Z';
 const FILLING = 'M-124 -22C-70 -56 70 -56 124 -22L104 54L-104 54Z';
+const VENT = 'M22 0Q54 -13 88 0Q54 13 22 0Z';
+const FOIL_TIN = 'M50 230L462 230L428 336C400 428 112 428 84 336Z';
+const WHOLE_LID = 'M78 216C84 72 428 72 434 216C420 320 92 320 78 216Z';
 
 function drawWholePie(random: Random): Drawing {
   const vents = mapRange(4, (index) =>
-    transformPath('M22 0Q54 -13 88 0Q54 13 22 0Z', {
-      x: 256,
-      y: 186,
-      rotate: 45 + index * 90,
-      scaleY: 0.56,
-    }),
+    transformPath(VENT, { x: 256, y: 186, rotate: 45 + index * 90, scaleY: 0.56 }),
   ).join('');
   const foilCreases = mapRange(
     15,
@@ -34,7 +32,7 @@ function drawWholePie(random: Random): Drawing {
   ).join('');
   return [
     drawGroundShadow(256, 384, 196, 42),
-    drawSolid('M50 230L462 230L428 336C400 428 112 428 84 336Z', 'steel', {
+    drawSolid(FOIL_TIN, 'steel', {
       depth: 26,
       shadow: 0,
       marks: [
@@ -48,7 +46,7 @@ function drawWholePie(random: Random): Drawing {
       'golden',
       { thickness: 18, depth: 10, texture: 'baked' },
     ),
-    drawSolid('M78 216C84 72 428 72 434 216C420 320 92 320 78 216Z', 'golden', {
+    drawSolid(WHOLE_LID, 'golden', {
       depth: 24,
       gloss: 0.35,
       texture: 'baked',

@@ -1,5 +1,6 @@
 import { drawPatch, drawSolid, type Drawing } from '../kit/drawing';
 import { transformPath } from '../kit/geometry';
+import type { Shades } from '../kit/materials';
 import { createEllipse, extrudePath } from '../kit/paths';
 import type { Random } from '../kit/random';
 import { drawPlate } from '../kit/vessels';
@@ -8,6 +9,7 @@ import { createFlecks } from '../shapes/flecks';
 const WEDGE = 'M-132 -96Q0 -168 132 -96L8 84Q0 94 -8 84Z';
 const CHEESE =
   'M-130 -84L130 -84C142 -62 116 -46 106 -30C98 -14 112 16 92 18C78 18 78 10 66 26C54 44 66 76 44 76C28 76 24 112 0 114C-22 112 -26 84 -38 72C-60 76 -58 44 -66 28C-76 12 -98 26 -98 0C-98 -30 -142 -58 -130 -84Z';
+const MELTED_CHEDDAR: Shades = ['#FFDE66', '#FFB61E', '#E0740A'];
 
 export function drawFood(random: Random): Drawing {
   const drawWedge = (x: number, y: number, rotate: number): Drawing => {
@@ -19,11 +21,10 @@ export function drawFood(random: Random): Drawing {
         shadow: 0.7,
         shadowColor: '#A55E1E',
       }),
-      drawSolid(
-        transformPath(CHEESE, { ...transform, y: y + 4 }),
-        ['#FFDE66', '#FFB61E', '#E0740A'],
-        { depth: 8, gloss: 0.7 },
-      ),
+      drawSolid(transformPath(CHEESE, { ...transform, y: y + 4 }), MELTED_CHEDDAR, {
+        depth: 8,
+        gloss: 0.7,
+      }),
       drawSolid(extrudePath(transformPath(WEDGE, transform), 0, 6), 'tortilla', {
         depth: 7,
         texture: 'baked',

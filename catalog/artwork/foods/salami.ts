@@ -7,6 +7,8 @@ import { createFlecks } from '../shapes/flecks';
 
 const CURED_MEAT: Shades = ['#E4685E', '#C43C3E', '#861E28'];
 const CASING: Shades = ['#C8604A', '#9C3228', '#5E1818'];
+const TWINE_LOOP = 'M-20 -96C70 -100 122 10 48 84';
+const TIED_END = 'M430 112L458 88Q474 104 472 126L436 132Z';
 
 export function drawFood(random: Random): Drawing {
   const drawCutFace = (transform: Transform): Drawing => {
@@ -27,12 +29,12 @@ export function drawFood(random: Random): Drawing {
     drawCutFace({ x, y, scaleY: 0.68 }),
   ];
   const twine = mapRange(3, (index) =>
-    transformPath('M-20 -96C70 -100 122 10 48 84', { x: 218 + index * 52, y: 198 - index * 20 }),
+    transformPath(TWINE_LOOP, { x: 218 + index * 52, y: 198 - index * 20 }),
   );
   return [
     drawGroundShadow(254, 400, 216, 50),
     drawGroundShadow(296, 258, 150, 34, -20),
-    drawSolid('M430 112L458 88Q474 104 472 126L436 132Z', CASING, { depth: 8, shadow: 0 }),
+    drawSolid(TIED_END, CASING, { depth: 8, shadow: 0 }),
     drawSolid(extrudePath(createEllipse(180, 212, 90), 176, -66), CASING, {
       depth: 34,
       texture: 'baked',

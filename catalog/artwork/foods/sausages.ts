@@ -1,5 +1,5 @@
 import { drawSolid, type Drawing } from '../kit/drawing';
-import { transformPath, type Path, type Transform } from '../kit/geometry';
+import { transformPath, type Path } from '../kit/geometry';
 import type { Shades } from '../kit/materials';
 import { createTube } from '../kit/paths';
 import { drawPlate } from '../kit/vessels';
@@ -7,8 +7,8 @@ import { drawGrillMarks } from '../shapes/grillMarks';
 
 const BROWNED_CASING: Shades = ['#E0945A', '#B45C2C', '#702A14'];
 
-function drawSausage(placement: Transform): Drawing {
-  const transform = { ...placement, rotate: -16 };
+function drawSausage(x: number, y: number, scale: number): Drawing {
+  const transform = { x, y, scale, rotate: -16 };
   const transformLocal = (path: Path): Path => transformPath(path, transform);
   return [
     drawSolid(
@@ -23,22 +23,15 @@ function drawSausage(placement: Transform): Drawing {
       gloss: 0.65,
       texture: 'baked',
       shadow: 0.6,
-      marks: drawGrillMarks(
-        5,
-        38,
-        { ...transform, y: (placement.y ?? 0) + 8, scale: 0.86 },
-        '#54200E',
-      ),
+      marks: drawGrillMarks(5, 38, { ...transform, y: y + 8, scale: 0.86 }, '#54200E'),
     }),
   ];
 }
 
 export function drawFood(): Drawing {
-  return drawPlate(
-    [
-      { x: 232, y: 164, scale: 0.94 },
-      { x: 256, y: 244, scale: 1.08 },
-      { x: 286, y: 324, scale: 0.98 },
-    ].map(drawSausage),
-  );
+  return drawPlate([
+    drawSausage(232, 164, 0.94),
+    drawSausage(256, 244, 1.08),
+    drawSausage(286, 324, 0.98),
+  ]);
 }

@@ -14,6 +14,9 @@ const BUN =
 const PLEATS = mapRange(9, (index) =>
   transformPath('M10 0Q38 -2 56 24', { y: -42, rotate: index * 40, scaleY: 0.66 }),
 ).join('');
+const BASKET_STITCHES = 'M244 378L244 446M268 378L268 446';
+const AREA_BEHIND_FRONT_RIM =
+  'M0 0L512 0L512 255L458 255C458 307 368 349 256 349C144 349 54 307 54 255L0 255Z';
 
 function drawBun(transform: Transform): Drawing {
   const transformLocal = (path: Path): Path => transformPath(path, transform);
@@ -41,7 +44,7 @@ export function drawFood(): Drawing {
       marks: [
         drawStroke(bands, '#96602C', 4, 0.7),
         drawStroke(transformPath(bands, { y: 5 }), '#FBE4B8', 3, 0.7),
-        drawStroke('M244 378L244 446M268 378L268 446', '#96602C', 7, 0.7),
+        drawStroke(BASKET_STITCHES, '#96602C', 7, 0.7),
       ],
     }),
     drawSolid(rim, 'wood', {
@@ -52,7 +55,7 @@ export function drawFood(): Drawing {
       ],
     }),
     clipDrawing(
-      'M0 0L512 0L512 255L458 255C458 307 368 349 256 349C144 349 54 307 54 255L0 255Z',
+      AREA_BEHIND_FRONT_RIM,
       [
         { x: 256, y: 164, scale: 0.96 },
         { x: 160, y: 258 },

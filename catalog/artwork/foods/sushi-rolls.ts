@@ -4,6 +4,10 @@ import { createEllipse, extrudePath, samplePath } from '../kit/paths';
 import type { Random } from '../kit/random';
 import { drawRiceGrains } from '../shapes/riceGrains';
 
+const AVOCADO = 'M4 -30Q40 -32 48 -4Q48 22 22 28L0 0Z';
+const SALMON = 'M-44 -14Q-30 -34 6 -30Q18 0 20 28Q-20 38 -42 18Q-50 2 -44 -14Z';
+const SALMON_FAT_LINES = 'M-38 6L-14 -26M-24 22L4 -16M-2 28L14 6';
+
 export function drawFood(random: Random): Drawing {
   const drawPiece = (x: number, y: number): Drawing => {
     const top = createEllipse(x, y, 104, 70);
@@ -26,24 +30,12 @@ export function drawFood(random: Random): Drawing {
         'white',
         23,
       ),
-      drawSolid(transformLocal('M4 -30Q40 -32 48 -4Q48 22 22 28L0 0Z'), 'pea', {
+      drawSolid(transformLocal(AVOCADO), 'pea', { depth: 7, gloss: 0.4 }),
+      drawSolid(transformLocal(SALMON), 'salmon', {
         depth: 7,
         gloss: 0.4,
+        marks: drawStroke(transformLocal(SALMON_FAT_LINES), '#FFE2CE', 3, 0.8),
       }),
-      drawSolid(
-        transformLocal('M-44 -14Q-30 -34 6 -30Q18 0 20 28Q-20 38 -42 18Q-50 2 -44 -14Z'),
-        'salmon',
-        {
-          depth: 7,
-          gloss: 0.4,
-          marks: drawStroke(
-            transformLocal('M-38 6L-14 -26M-24 22L4 -16M-2 28L14 6'),
-            '#FFE2CE',
-            3,
-            0.8,
-          ),
-        },
-      ),
     ];
   };
   return [drawPiece(256, 126), drawPiece(138, 268), drawPiece(368, 284)];

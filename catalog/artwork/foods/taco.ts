@@ -12,6 +12,7 @@ const FRONT_SHELL =
   'M84 410C124 404 112 330 150 264C190 192 262 160 330 170C416 184 466 258 472 326Q472 344 452 348L124 416Q98 420 84 410Z';
 const FILLING_ARC = 'M92 372C76 250 160 150 270 146C330 144 380 170 410 214';
 const TOPPING_ARC = 'M104 258C130 180 200 136 276 134C330 134 380 160 412 204';
+const FRONT_FILLING_ARC = 'M128 330C140 230 220 172 300 178';
 
 export function drawFood(random: Random): Drawing {
   const drawBeef = ([x, y]: Point): Drawing =>
@@ -53,7 +54,7 @@ export function drawFood(random: Random): Drawing {
     }),
     samplePath(FILLING_ARC, 17).map(drawBeef),
     drawLettuceFrill(random, TOPPING_ARC, 33),
-    samplePath('M128 330C140 230 220 172 300 178', 24).map(drawBeef),
+    samplePath(FRONT_FILLING_ARC, 24).map(drawBeef),
     samplePath(TOPPING_ARC, 30).map(drawShred),
     samplePath(TOPPING_ARC, 72).map(drawTomato),
     drawSolid(FRONT_SHELL, CORN_SHELL, {

@@ -17,6 +17,8 @@ const FIBERS = [-2, -1, 0, 1, 2]
       `M-190 ${row * 15}L-134 ${row * 6}C-100 ${row * 26} 100 ${row * 26} 134 ${row * 6}L190 ${row * 15}`,
   )
   .join('');
+const HUSK_IMPRINT = 'M-70 -28L116 -28M-60 -10L126 -10M-60 8L126 8M-64 26L120 26';
+const PORK_FILLING: Shades = ['#D8683A', '#AC3E1E', '#6E2212'];
 
 function drawWrappedTamale(transform: Transform): Drawing {
   const transformLocal = (path: Path): Path => transformPath(path, transform);
@@ -62,19 +64,13 @@ export function drawFood(random: Random): Drawing {
           depth: 20,
           texture: 'baked',
           shadow: 0.7,
-          marks: drawStroke(
-            transformLocal('M-70 -28L116 -28M-60 -10L126 -10M-60 8L126 8M-64 26L120 26'),
-            '#C4782A',
-            3.5,
-            0.45,
-            1,
-          ),
+          marks: drawStroke(transformLocal(HUSK_IMPRINT), '#C4782A', 3.5, 0.45, 1),
         },
       ),
       drawSolid(cutFace, 'dough', { depth: 5, texture: 'crumb', shadow: 0 }),
       drawSolid(
         transformLocal(createScallop(random, -104, 4, 20, 28, { count: 8, jitter: 0.15 })),
-        ['#D8683A', '#AC3E1E', '#6E2212'],
+        PORK_FILLING,
         { depth: 6, texture: 'crumb' },
       ),
     ],

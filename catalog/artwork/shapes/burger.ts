@@ -6,15 +6,18 @@ import type { Random } from '../kit/random';
 import { createFlecks } from './flecks';
 
 const TOP_BUN = 'M62 230C54 120 150 66 256 66C362 66 458 120 450 230C446 308 66 308 62 230Z';
+const BOTTOM_BUN = 'M70 340C70 280 442 280 442 340L438 378C424 474 88 474 74 378Z';
+const BOTTOM_CUT_EDGE = 'M70 344C100 424 412 424 442 344';
+const TOP_CUT_EDGE = 'M62 236C80 304 432 304 450 236';
 
 export function drawBottomBun(): Drawing {
   return [
     drawGroundShadow(256, 436, 186, 32),
-    drawSolid('M70 340C70 280 442 280 442 340L438 378C424 474 88 474 74 378Z', 'golden', {
+    drawSolid(BOTTOM_BUN, 'golden', {
       depth: 26,
       texture: 'baked',
       shadow: 0,
-      marks: drawStroke('M70 344C100 424 412 424 442 344', '#FFF0C4', 18, 0.7, 5),
+      marks: drawStroke(BOTTOM_CUT_EDGE, '#FFF0C4', 18, 0.7, 5),
     }),
   ];
 }
@@ -25,7 +28,7 @@ export function drawTopBun(material: Material, marks: Drawing = []): Drawing {
     shadow: 0.6,
     shadowColor: '#6A2E12',
     marks: [
-      drawStroke('M62 236C80 304 432 304 450 236', '#FFE9B0', 34, 0.8, 9),
+      drawStroke(TOP_CUT_EDGE, '#FFE9B0', 34, 0.8, 9),
       drawStroke('M116 164Q142 112 210 98', '#FFF6DC', 20, 0.55, 8),
       marks,
     ],

@@ -8,6 +8,7 @@ const BONE =
   'M-19 60L19 60L17 156C56 164 50 216 18 212Q6 211 0 200Q-6 211 -18 212C-50 216 -56 164 -17 156Z';
 const MEAT =
   'M0 -212C78 -214 126 -152 114 -80C104 -16 46 24 36 96L20 88L8 104L-8 90L-22 102L-36 92C-46 24 -108 -12 -116 -84C-122 -152 -76 -210 0 -212Z';
+const SKIN_CREASES = 'M-50 -10Q-22 30 -14 76M44 -14Q22 30 14 72';
 
 /** Draws a roasted leg. Before `transform`, it is 424 px long and its bone points down. */
 export function drawDrumstick(random: Random, transform: Transform): Drawing {
@@ -29,13 +30,7 @@ export function drawDrumstick(random: Random, transform: Transform): Drawing {
           7 * scale,
         ),
         drawPatch(transformLocal(createFlecks(random, skinArea, 26, 4)), '#7C330A', 0.35, 1),
-        drawStroke(
-          transformLocal('M-50 -10Q-22 30 -14 76M44 -14Q22 30 14 72'),
-          '#8E4116',
-          6 * scale,
-          0.5,
-          2,
-        ),
+        drawStroke(transformLocal(SKIN_CREASES), '#8E4116', 6 * scale, 0.5, 2),
       ],
     }),
   ];

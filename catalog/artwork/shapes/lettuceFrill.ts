@@ -5,6 +5,7 @@ import { createScallop, samplePath } from '../kit/paths';
 import type { Random } from '../kit/random';
 
 const LETTUCE: Shades = ['#CDF07E', '#86CC42', '#3C9032'];
+const VEINS = 'M0 -14L0 12M-4 -12L-16 8M4 -12L16 8';
 
 /** Draws the ruffled edge of a lettuce leaf along the open path `centerline`. */
 export function drawLettuceFrill(random: Random, centerline: Path, radius = 30): Drawing {
@@ -18,13 +19,7 @@ export function drawLettuceFrill(random: Random, centerline: Path, radius = 30):
       {
         depth: 7,
         edge: 0.4,
-        marks: drawStroke(
-          transformPath('M0 -14L0 12M-4 -12L-16 8M4 -12L16 8', { x, y }),
-          '#E6F9B0',
-          3,
-          0.6,
-          1,
-        ),
+        marks: drawStroke(transformPath(VEINS, { x, y }), '#E6F9B0', 3, 0.6, 1),
       },
     ),
   );
