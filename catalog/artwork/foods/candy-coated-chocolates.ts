@@ -33,7 +33,7 @@ export function drawFood(random: Random): Drawing {
   ];
   return [
     drawGroundShadow(256, 382, 214, 54),
-    CANDIES.map(([material, center]) => drawCandyButton(material, center, 63, random(-24, 24))),
+    CANDIES.map(([material, center]) => drawCandyButton(material, center, 70, random(-32, 32))),
     drawHalf('red', { x: 170, y: 386, rotate: 10, scale: 1.12 }),
     drawHalf('green', { x: 340, y: 388, rotate: -12, scale: 1.12 }),
   ];

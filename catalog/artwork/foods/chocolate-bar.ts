@@ -1,7 +1,7 @@
 import { drawGroundShadow, drawSlab, drawSolid, drawStroke, type Drawing } from '../kit/drawing';
 import { transformPath, type Point } from '../kit/geometry';
 import { createRectangle } from '../kit/paths';
-import { createGridPoints } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 
 const PLACEMENT = { x: 252, y: 248, rotate: 24, scaleY: 0.94 };
 const FOIL = 'M-134 22L-96 40L-66 16L-26 42L10 18L48 44L88 16L138 36L134 96L-128 96Z';

@@ -9,7 +9,7 @@ import {
 import { type Material } from '../kit/materials';
 import { createEllipse, createRectangle, samplePath } from '../kit/paths';
 import { type Random } from '../kit/random';
-import { createGridPoints } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 
 const TOP_PLACEMENT = { x: 256, y: 186, rotate: 38, scaleY: 0.6 };
 const LEFT_FACE = 'M20 200L282 310L282 460L20 350Z';

@@ -2,7 +2,8 @@ import { drawGroundShadow, drawStroke, type Drawing } from '../kit/drawing';
 import { transformPath, type Transform } from '../kit/geometry';
 import { type Shades } from '../kit/materials';
 import { createRectangle } from '../kit/paths';
-import { createGridPoints, drawDockedCracker } from '../shapes/dockedCracker';
+import { drawDockedCracker } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 
 const GRAHAM: Shades = ['#F3C882', '#DDA257', '#A5642A'];
 const SCORE_LINES = 'M-180 0L180 0M0 -98L0 98';

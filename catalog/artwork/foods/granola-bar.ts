@@ -3,7 +3,7 @@ import { getCyclicItem, transformPath, transformPoint, type Point } from '../kit
 import { type Material } from '../kit/materials';
 import { createEllipse, createRectangle, roughenPath } from '../kit/paths';
 import { type Random } from '../kit/random';
-import { createGridPoints } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 
 const PLACEMENT = { x: 270, y: 228, rotate: -40, scaleY: 0.94 };
 const WRAPPER =

@@ -2,7 +2,7 @@ import { drawGroundShadow, drawPatch, drawSlab, drawSolid, type Drawing } from '
 import { transformPath } from '../kit/geometry';
 import { createEllipse, createRectangle, extrudePath, roughenPath } from '../kit/paths';
 import { type Random } from '../kit/random';
-import { createGridPoints } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 
 const PLACEMENT = { x: 256, y: 200, rotate: -30, scaleY: 0.68 };
 

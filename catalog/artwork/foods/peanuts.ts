@@ -3,7 +3,7 @@ import { transformPath, type Transform } from '../kit/geometry';
 import { type Shades } from '../kit/materials';
 import { createEllipse } from '../kit/paths';
 import { type Random } from '../kit/random';
-import { createGridPoints } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 import { drawPeanutKernel } from '../shapes/nuts';
 
 const SHELL =

@@ -3,7 +3,8 @@ import { transformPath, transformPoint, type Transform } from '../kit/geometry';
 import { createBlob } from '../kit/paths';
 import { scatterPoints } from '../kit/points';
 import { type Random } from '../kit/random';
-import { createFlutedSquare, createGridPoints, drawDockedCracker } from '../shapes/dockedCracker';
+import { createFlutedSquare, drawDockedCracker } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 import { drawSalt } from '../shapes/salt';
 
 const HOLES = [...createGridPoints(3, 3, 72), ...createGridPoints(2, 2, 72)];

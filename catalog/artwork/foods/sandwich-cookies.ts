@@ -1,19 +1,18 @@
 import { drawGroundShadow, drawSlab, drawSolid, drawStroke, type Drawing } from '../kit/drawing';
-import { mapRange, transformPath, type Path, type Transform } from '../kit/geometry';
+import { transformPath, type Transform } from '../kit/geometry';
 import { createEllipse, createScallop, extrudePath } from '../kit/paths';
 import { type Random } from '../kit/random';
+import { createRadialPattern } from '../shapes/radialPattern';
+
+const RELIEF =
+  createRadialPattern('M104 0L117 0', 36) +
+  createRadialPattern(createEllipse(46, 0, 26, 11), 8) +
+  createEllipse(0, 0, 90) +
+  createEllipse(0, 0, 9);
 
 export function drawFood(random: Random): Drawing {
   const drawWafer = (transform: Transform): Drawing => {
-    const repeatAroundCenter = (path: Path, count: number): Path =>
-      transformPath(
-        mapRange(count, (index) => transformPath(path, { rotate: (index * 360) / count })).join(''),
-        transform,
-      );
-    const relief =
-      repeatAroundCenter('M104 0L117 0', 36) +
-      repeatAroundCenter(createEllipse(46, 0, 26, 11), 8) +
-      transformPath(createEllipse(0, 0, 90) + createEllipse(0, 0, 9), transform);
+    const relief = transformPath(RELIEF, transform);
     return drawSlab(
       transformPath(
         createScallop(random, 0, 0, 124, 124, { count: 36, jitter: 0, bulge: 0.2 }),

@@ -2,7 +2,7 @@ import { clipDrawing, drawGroundShadow, drawPatch, drawSolid, type Drawing } fro
 import { transformPath } from '../kit/geometry';
 import { type Material } from '../kit/materials';
 import { createRectangle } from '../kit/paths';
-import { createGridPoints } from '../shapes/dockedCracker';
+import { createGridPoints } from '../shapes/gridPoints';
 import { drawLayerStack, type StackLayer } from '../shapes/layerStack';
 
 const WAFER: StackLayer = { material: 'golden', thickness: 12, texture: 'baked' };

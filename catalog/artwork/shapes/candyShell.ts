@@ -1,7 +1,7 @@
-import { drawSolid, drawStroke, type Drawing } from '../kit/drawing';
+import { drawPatch, drawSolid, drawStroke, type Drawing } from '../kit/drawing';
 import { transformPath, type Point } from '../kit/geometry';
-import { type Material } from '../kit/materials';
-import { createEllipse } from '../kit/paths';
+import { getShades, type Material } from '../kit/materials';
+import { createEllipse, extrudePath } from '../kit/paths';
 
 /** Draws one chocolate button in a colored sugar shell. */
 export function drawCandyButton(
@@ -10,11 +10,22 @@ export function drawCandyButton(
   radius: number,
   rotate: number,
 ): Drawing {
-  const highlight = transformPath('M-64 -22Q-52 -60 -10 -64', { x, y, scale: radius / 100 });
-  return drawSolid(createEllipse(x, y, radius, radius * 0.92, rotate), material, {
-    depth: radius * 0.22,
+  const [light] = getShades(material);
+  const transform = { x, y, rotate, scale: radius / 100 };
+  const topFace = createEllipse(0, -12, 100, 66);
+  return drawSolid(transformPath(extrudePath(topFace, 0, 22), transform), material, {
+    depth: radius * 0.3,
     shadow: 0.5,
     shadowColor: '#6A3A34',
-    marks: drawStroke(highlight, '#fff', radius * 0.14, 0.7, 1.5),
+    marks: [
+      drawPatch(transformPath(createEllipse(0, -16, 92, 56), transform), light, 0.4, radius / 16),
+      drawStroke(
+        transformPath('M-68 -24Q-54 -54 -10 -58', transform),
+        '#fff',
+        radius * 0.12,
+        0.7,
+        1.5,
+      ),
+    ],
   });
 }

@@ -13,19 +13,6 @@ import { type Random } from '../kit/random';
 
 type Cracker = { outline: Path; holes: Point[]; material: Material; marks?: Drawing };
 
-/** Returns a grid of points centered on the origin. */
-export function createGridPoints(
-  columnCount: number,
-  rowCount: number,
-  spacingX: number,
-  spacingY = spacingX,
-): Point[] {
-  return mapRange(columnCount * rowCount, (index): Point => [
-    ((index % columnCount) - (columnCount - 1) / 2) * spacingX,
-    (Math.floor(index / columnCount) - (rowCount - 1) / 2) * spacingY,
-  ]);
-}
-
 /** Creates a square centered on the origin with `toothCount` rounded teeth on each side. */
 export function createFlutedSquare(size: number, toothCount: number, toothDepth: number): Path {
   const topSide = mapRange(toothCount * 2, (index): Point => [
