@@ -5,6 +5,7 @@ import type { Dependencies } from './Dependencies';
 import { registerDeviceRoutes } from './devices/deviceRoutes';
 import { registerEventSocket } from './events/eventSocket';
 import { registerFamilyRoutes } from './family/familyRoutes';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { setDefaultHeaders } from './http/defaultHeaders';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { createLoggerOptions, logResponse } from './http/logging';
@@ -52,6 +53,7 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onRequest', setDefaultHeaders);
   server.addHook('onResponse', logResponse);
+  registerConnectionDraining(server);
   registerAccessControl(server, context);
 
   registerSessionRoutes(server, context);
