@@ -1,0 +1,58 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { waitUntil } from './waitUntil';
+
+const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
+
+interface ServerProcess {
+  /** Standard output and standard error so far. */
+  getOutput(): string;
+  waitForUrl(): Promise<string>;
+  waitForExitCode(): Promise<number | null>;
+  /** Sends SIGTERM and resolves with the exit code. */
+  stop(): Promise<number | null>;
+}
+
+/** The required variables. Tests that connect override the two addresses that name no real host. */
+export function buildEnvironment(overrides: Record<string, string>): Record<string, string> {
+  return {
+    DATABASE_URL: 'postgres://database.invalid/menus',
+    SMTP_URL: 'smtps://mail.invalid',
+    PUBLIC_URL: 'https://menu.example.com',
+    SIGNING_SECRET: 's'.repeat(32),
+    OPERATOR_SECRET: 'o'.repeat(32),
+    MAIL_FROM: 'sign-in@example.com',
+    OPERATOR_NAME: 'Example Ltd',
+    SUPPORT_EMAIL: 'support@example.com',
+    ...overrides,
+  };
+}
+
+/** Starts the production entry on a free port, with no variables but environment. */
+export function spawnServer(environment: Record<string, string>): ServerProcess {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    cwd: 'server',
+    env: { PORT: '0', ...environment },
+  });
+  let output = '';
+  child.stdout.on('data', (data) => (output += data));
+  child.stderr.on('data', (data) => (output += data));
+  const exitCode = once(child, 'close').then(([code]) => code);
+
+  return {
+    getOutput: () => output,
+    waitForExitCode: () => exitCode,
+    async waitForUrl() {
+      await waitUntil(() => LISTENING_PATTERN.test(output) || child.exitCode !== null);
+      const url = LISTENING_PATTERN.exec(output)?.[1];
+      if (!url) {
+        throw new Error(`The server exited with code ${child.exitCode}: ${output}`);
+      }
+      return url;
+    },
+    stop() {
+      child.kill('SIGTERM');
+      return exitCode;
+    },
+  };
+}

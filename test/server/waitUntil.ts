@@ -1,0 +1,15 @@
+import { setTimeout } from 'node:timers/promises';
+
+const TIMEOUT_MS = 45_000;
+const POLL_INTERVAL_MS = 10;
+
+/** Polls condition in real time. */
+export async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (!(await condition())) {
+    if (Date.now() > deadline) {
+      throw new Error(`condition was still false after ${TIMEOUT_MS} ms: ${condition}`);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
