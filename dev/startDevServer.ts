@@ -33,7 +33,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await once(httpServer.listen(options.port, HOST), 'listening');
   const url = `http://${HOST}:${(httpServer.address() as AddressInfo).port}`;
 
-  const database = createDatabase(databaseUrl, POOL_SIZE);
+  const database = createDatabase(databaseUrl, { poolSize: POOL_SIZE });
   await migrateDatabase(database);
   const devSocket = createDevSocket(options.startTimestamp);
   const { clock, mailer, notifier } = devSocket.fakes;
