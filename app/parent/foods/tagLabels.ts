@@ -1,0 +1,48 @@
+import type { Tag } from './tagGroups';
+
+export const TAG_LABELS: Record<Tag, string> = {
+  crunchy: 'Crunchy',
+  crispy: 'Crispy',
+  soft: 'Soft',
+  smooth: 'Smooth',
+  chewy: 'Chewy',
+  mixed: 'Mixed',
+  hot: 'Hot',
+  warm: 'Warm',
+  room: 'Room temperature',
+  cold: 'Cold',
+  sweet: 'Sweet',
+  salty: 'Salty',
+  savory: 'Savory',
+  sour: 'Sour',
+  bitter: 'Bitter',
+  mild: 'Mild',
+  spicy: 'Spicy',
+  white: 'White',
+  beige: 'Beige',
+  yellow: 'Yellow',
+  orange: 'Orange',
+  red: 'Red',
+  pink: 'Pink',
+  purple: 'Purple',
+  green: 'Green',
+  brown: 'Brown',
+  black: 'Black',
+  multicolor: 'Many colors',
+};
+
+/** Only the tags whose label leaves room for doubt have a definition. Every texture has one. */
+export const TAG_DEFINITIONS: Partial<Record<Tag, string>> = {
+  crunchy: 'Hard and loud all the way through, like raw carrot',
+  crispy: 'A thin, light shell that breaks easily, like a nugget',
+  soft: 'Needs little chewing, like banana',
+  smooth: 'No lumps, like yogurt',
+  chewy: 'Needs a lot of chewing, like a bagel',
+  mixed: 'Different textures in one bite, like cereal with milk',
+  hot: 'Steaming, like soup',
+  warm: 'Cooked and cooled a little, like toast',
+  room: 'From the pantry, like crackers',
+  cold: 'From the fridge or freezer, like milk',
+  savory: 'Meaty, cheesy or brothy',
+  mild: 'Plain, with little taste',
+};
