@@ -1,11 +1,14 @@
 import type { DeviceCredentials } from '@child-meal-menu/contracts/device';
 import type { Installation, ParentSession } from '../session/installation';
 import { openResources } from '../session/openResources';
+import type { Value } from '../storage/definitions';
 import { getFamilyStorageName } from '../storage/familyStorage';
+import type { Transaction } from '../storage/transaction';
 import { startSyncEngine, type DeviceResources, type SyncEngine } from '../sync/syncEngine';
 import { HOME_ENTRIES, JOURNAL_MONTHS, loadJournalMonths } from './journal/journalTables';
 import { KITCHEN_ITEMS } from './kitchen/kitchenItems';
 import { MENU_TEMPLATES } from './menus/menuTemplates';
+import { removeQueuedSend } from './menus/sendMenu';
 import { SENT_MENUS } from './menus/sentMenus';
 import { SETUP_STEP } from './onboarding/setupStep';
 import { getReferencedImages } from './referencedImages';
@@ -13,6 +16,8 @@ import { FAMILY } from './settings/family';
 import { createOutboxHandlers } from './sync/outboxHandlers';
 import { PARENT_OUTBOX } from './sync/parentOutbox';
 import { pullChanges } from './sync/pullChanges';
+
+const SESSION_DEVICE_ID: Value<string | null> = { id: 'sessionDeviceId', defaultContent: null };
 
 /** A signed-in phone without its screens. */
 export interface ParentClient extends DeviceResources, SyncEngine {
@@ -38,7 +43,7 @@ export async function openParentClient(
       JOURNAL_MONTHS,
       HOME_ENTRIES,
     ],
-    prepare: (openedResources) => prepareStorage(openedResources, session),
+    prepare: (openedResources) => prepareStorage(openedResources, session, credentials.deviceId),
   });
   const engine = startSyncEngine(resources, {
     pullChanges: () => pullChanges(resources),
@@ -58,16 +63,23 @@ export async function openParentClient(
 async function prepareStorage(
   { store, images }: DeviceResources,
   session: ParentSession,
+  deviceId: string,
 ): Promise<void> {
   await loadJournalMonths(
     store,
     store.getRecords(HOME_ENTRIES).map((entry) => entry.mealDate),
   );
-  await store.write((transaction) => {
-    if (transaction.getValue(FAMILY)) return;
-    transaction.setValue(FAMILY, session.family);
-    transaction.setValue(SETUP_STEP, session.isNewFamily ? 'pairing' : 'complete');
-  });
+  if (store.getValue(SESSION_DEVICE_ID) !== deviceId) {
+    await store.write((transaction) => startSession(transaction, session, deviceId));
+  }
   // Only at launch, when no form or Undo can hold a photo that no record refers to.
   await images.deleteImagesExcept(getReferencedImages(store));
+}
+
+/** Runs once per sign-in. A Send that was queued before the last sign-out never goes. */
+function startSession(transaction: Transaction, session: ParentSession, deviceId: string): void {
+  transaction.setValue(SESSION_DEVICE_ID, deviceId);
+  transaction.setValue(FAMILY, session.family);
+  transaction.setValue(SETUP_STEP, session.isNewFamily ? 'pairing' : 'complete');
+  removeQueuedSend(transaction);
 }

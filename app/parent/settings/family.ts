@@ -8,7 +8,7 @@ import { getQueuedEntries, PARENT_OUTBOX } from '../sync/parentOutbox';
 
 type FamilyChanges = UpdateFamilyRequest['changes'];
 
-/** The server's copy. It is written when the family's store is first opened. */
+/** The server's copy. It is first written at sign-in. */
 export const FAMILY: Value<Family | null> = { id: 'family', defaultContent: null };
 
 /** The family's phones and its tablet, at the last sync. */

@@ -1,0 +1,157 @@
+import { buildMenuContent } from '../../../dev/demo/seedKitchen';
+import { syncClients } from '../../../dev/demo/setUpFamily';
+import { waitForState } from '../../../dev/demo/waitForState';
+import { DINNER, getOpenMenuTitle, getStatusByTitle, sendTitledMenu } from '../../../test/meals';
+import { restartDevice } from '../../../test/testDevice';
+import { createTestFamily } from '../../../test/testFamily';
+import { OPEN_MENU } from '../../child/childState';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/durations';
+import { cancelMenu } from '../menus/cancelMenu';
+import { confirmStaleSend, sendMenu } from '../menus/sendMenu';
+import { getCurrentMenu, getSentMenus } from '../menus/sentMenus';
+import { REJECTED_OPERATION } from './parentOutbox';
+
+const SEND_REQUEST = { method: 'PUT', pathPattern: /^\/menus\// };
+
+async function createFamilyWithQueuedSend(setup = {}) {
+  const family = await createTestFamily({ savedMenus: [DINNER], ...setup });
+  family.phone.services.network.setOffline(true);
+  await sendTitledMenu(family.parent, 'Queued');
+  return family;
+}
+
+async function reconnectPhone(family) {
+  family.phone.services.network.setOffline(false);
+  await syncClients(family);
+}
+
+test('four taps on Send with a lost response make one active menu', async () => {
+  const family = await createTestFamily({ savedMenus: [DINNER] });
+  family.phone.services.network.addFault({
+    ...SEND_REQUEST,
+    effect: 'dropResponse',
+    requestCount: 1,
+  });
+  const content = buildMenuContent(DINNER);
+
+  await Promise.all([1, 2, 3, 4].map(() => sendMenu(family.parent, content, 'today')));
+  await syncClients(family);
+
+  expect(getSentMenus(family.parent.store)).toMatchObject([{ status: 'opened' }]);
+});
+
+test('only the newest queued Send is delivered', async () => {
+  const family = await createFamilyWithQueuedSend();
+  await sendTitledMenu(family.parent, 'Newest');
+
+  await reconnectPhone(family);
+
+  expect(getStatusByTitle(family.parent)).toEqual({ Newest: 'opened' });
+});
+
+test('a queued Send survives a restart', async () => {
+  const family = await createFamilyWithQueuedSend();
+
+  const parent = await restartDevice(family.phone);
+  await reconnectPhone({ ...family, parent });
+
+  expect(getOpenMenuTitle(family.child)).toBe('Queued');
+});
+
+test('a Send queued for over 2 hours is held', async () => {
+  const { clock, phone, parent } = await createFamilyWithQueuedSend();
+  clock.advanceTime(2 * HOUR_MS + MINUTE_MS);
+  phone.services.network.requests.length = 0;
+
+  phone.services.network.setOffline(false);
+  await parent.syncNow();
+
+  expect(phone.services.network.requests.filter(({ path }) => path.startsWith('/menus'))).toEqual(
+    [],
+  );
+});
+
+test('a stale Send is delivered once it is confirmed', async () => {
+  const family = await createFamilyWithQueuedSend();
+  family.clock.advanceTime(3 * HOUR_MS);
+
+  await confirmStaleSend(family.parent);
+  await reconnectPhone(family);
+
+  expect(getOpenMenuTitle(family.child)).toBe('Queued');
+});
+
+test('a stale Send confirmed on a later day is dated that day', async () => {
+  const family = await createFamilyWithQueuedSend();
+  family.clock.advanceTime(DAY_MS);
+
+  await confirmStaleSend(family.parent);
+  await reconnectPhone(family);
+
+  expect(family.child.store.getValue(OPEN_MENU).menu.mealDate).toBe('2027-01-13');
+});
+
+test('taking back a queued Send also takes back the menu that it replaced', async () => {
+  const family = await createFamilyWithQueuedSend({ sentMenu: DINNER });
+  const { parent, clock } = family;
+
+  await cancelMenu(parent, getCurrentMenu(parent.store, clock.now()).menu.id);
+  await reconnectPhone(family);
+
+  expect(getOpenMenuTitle(family.child)).toBeNull();
+});
+
+test.each(['captivePortal', 'serverError', 'dropRequest'])(
+  'a Send is retried after %s',
+  async (effect) => {
+    const family = await createTestFamily({ savedMenus: [DINNER] });
+    family.phone.services.network.addFault({ ...SEND_REQUEST, effect, requestCount: 1 });
+
+    await sendTitledMenu(family.parent, 'Retried');
+    await syncClients(family);
+
+    expect(getOpenMenuTitle(family.child)).toBe('Retried');
+  },
+);
+
+test('a request that is never answered times out', async () => {
+  const { clock, phone, parent } = await createTestFamily({ savedMenus: [DINNER] });
+  phone.services.network.addFault({ effect: 'holdRequest' });
+  await sendTitledMenu(parent, 'Held');
+  await new Promise(setImmediate);
+
+  clock.advanceTime(10_000);
+  await waitForState(parent.api.isReachable, (isReachable) => !isReachable);
+
+  expect(getCurrentMenu(parent.store, clock.now()).status).toBe('queued');
+});
+
+test('a Send is delivered after an expired token and a lost refresh response', async () => {
+  const family = await createFamilyWithQueuedSend();
+  family.clock.advanceTime(16 * MINUTE_MS);
+  family.phone.services.network.addFault({
+    effect: 'dropResponse',
+    pathPattern: /refresh/,
+    requestCount: 1,
+  });
+
+  await reconnectPhone(family);
+
+  expect(getOpenMenuTitle(family.child)).toBe('Queued');
+});
+
+test('a permanent error ends the Send and is kept for the parent to see', async () => {
+  const image = { type: 'photo', photoId: '5d2f7a52-6a0b-4a0e-9d4e-0c8f3f1f7b11' };
+  const { parent } = await createTestFamily({
+    foods: [{ id: 'toast', image }],
+    savedMenus: [DINNER],
+  });
+  await parent.images.writeImage(image, new Uint8Array([1, 2, 3]));
+
+  await sendTitledMenu(parent, 'Invalid photo');
+
+  const rejection = await waitForState(parent.store, (reader) =>
+    reader.getValue(REJECTED_OPERATION),
+  );
+  expect(rejection.errorCode).toBe('image_invalid');
+});
