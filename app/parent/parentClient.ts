@@ -13,6 +13,7 @@ import { SENT_MENUS } from './menus/sentMenus';
 import { SETUP_STEP } from './onboarding/setupStep';
 import { getReferencedImages } from './referencedImages';
 import { FAMILY } from './settings/family';
+import { startBillingMonitor, type BillingMonitor } from './subscription/billingMonitor';
 import { createOutboxHandlers } from './sync/outboxHandlers';
 import { PARENT_OUTBOX } from './sync/parentOutbox';
 import { pullChanges } from './sync/pullChanges';
@@ -25,6 +26,7 @@ export interface ParentClient extends DeviceResources, SyncEngine {
   deviceId: string;
   familyId: string;
   email: string;
+  checkBilling: BillingMonitor['checkBilling'];
 }
 
 export async function openParentClient(
@@ -50,6 +52,7 @@ export async function openParentClient(
     outbox: createOutboxHandlers(resources),
     getMenus: () => resources.store.getRecords(SENT_MENUS).map(({ menu }) => menu),
   });
+  const billingMonitor = startBillingMonitor(resources, session.family.id);
   return {
     ...resources,
     ...engine,
@@ -57,6 +60,11 @@ export async function openParentClient(
     deviceId: credentials.deviceId,
     familyId: session.family.id,
     email: session.email,
+    checkBilling: billingMonitor.checkBilling,
+    close() {
+      billingMonitor.stop();
+      return engine.close();
+    },
   };
 }
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DatabaseProvider } from './Database';
 import type { DatePickerProps } from './DatePicker';
@@ -18,6 +19,7 @@ import type { Speech } from './Speech';
 
 /** Everything that only a device has. An entry point hands these to App. */
 export interface Services {
+  billing: Billing;
   clock: Clock;
   databases: DatabaseProvider;
   deviceInfo: DeviceInfo;

@@ -1,3 +1,4 @@
+import type { Entitlement } from '@child-meal-menu/contracts/entitlement';
 import type { Food } from '@child-meal-menu/contracts/food';
 import type { MealSlot } from '@child-meal-menu/contracts/menu';
 import type { SetupStep } from '../../app/parent/onboarding/setupStep';
@@ -23,6 +24,8 @@ export interface FamilySetup {
   nickname?: string;
   /** The default is complete. */
   setupStep?: SetupStep;
+  /** The default is none. A trial has 14 days left. */
+  subscription?: Entitlement['status'];
   isSpeechEnabled?: boolean;
   /** May exceed the free tier's limit. The kitchen also gets every library food that a menu names. */
   foods?: FoodSetup[];

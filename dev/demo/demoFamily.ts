@@ -2,6 +2,7 @@ import type { FamilySetup } from './FamilySetup';
 
 export const DEMO_FAMILY: FamilySetup = {
   nickname: 'Sam',
+  subscription: 'trial',
   foods: [
     { id: 'chicken-nuggets', servingNote: 'Blue bag, oven, no sauce' },
     { id: 'cheese-pizza', servingNote: 'Thin crust, cut in squares' },

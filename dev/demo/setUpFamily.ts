@@ -7,6 +7,7 @@ import type { ParentClient } from '../../app/parent/parentClient';
 import { updateFamily } from '../../app/parent/settings/family';
 import { PARENT_OUTBOX } from '../../app/parent/sync/parentOutbox';
 import type { Runtime } from '../../app/runtime';
+import type { FakeBilling } from '../fakes/fakeBilling';
 import type { FamilySetup } from './FamilySetup';
 import { pairChild, signInParent, type ReadSignInCode } from './headlessSession';
 import { buildMenuContent, seedKitchen } from './seedKitchen';
@@ -37,6 +38,10 @@ export async function setUpFamily(
   const child = stage === 'paired' ? await pairChild(tablet, parent) : null;
   await parent.store.write((transaction) => transaction.setValue(SETUP_STEP, setupStep));
   await seedKitchen(parent, setup);
+  if (setup.subscription) {
+    await (parent.services.billing as FakeBilling).setStatus(setup.subscription);
+  }
+  await parent.checkBilling();
   if (setup.isSpeechEnabled) {
     await updateFamily(parent, { isSpeechEnabled: true });
   }

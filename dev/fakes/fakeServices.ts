@@ -1,6 +1,7 @@
 import type { Services } from '../../app/services/Services';
 import packageJson from '../../package.json';
 import type { DeviceName } from '../devProtocol';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import type { FakeClock } from './fakeClock';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
@@ -20,6 +21,7 @@ type Adapters = { clock: FakeClock } & Pick<
 
 /** Services, with the controls and recordings of each fake. */
 export interface FakeServices extends Services {
+  billing: FakeBilling;
   clock: FakeClock;
   databases: FaultyDatabases;
   documentPicker: FakeDocumentPicker;
@@ -42,6 +44,7 @@ export function createFakeServices(
   const network = createFakeNetwork(adapters.transport);
   return {
     ...adapters,
+    billing: createFakeBilling(adapters.clock),
     databases: createFaultyDatabases(adapters.databases),
     deviceInfo: {
       name: MODEL_BY_DEVICE_NAME[deviceName],

@@ -1,5 +1,6 @@
 import { createTransport } from '../../../app/native/transport';
 import type { DeviceName } from '../../devProtocol';
+import { createFakeBilling } from '../../fakes/fakeBilling';
 import type { FakeClock } from '../../fakes/fakeClock';
 import { createFakeDocumentPicker } from '../../fakes/fakeDocumentPicker';
 import { createFakeLifecycle } from '../../fakes/fakeLifecycle';
@@ -33,6 +34,7 @@ export async function createBrowserServices(
       DatePicker: BrowserDatePicker,
       Pager: BrowserPager,
     }),
+    billing: createFakeBilling(clock, createLocalSecureStorage(`${deviceName}/billing`)),
     documentPicker: createFakeDocumentPicker(files, createFileInputDocumentPicker(files)),
     lifecycle: createFakeLifecycle(() => document.getElementById('splash-screen')?.remove()),
     photoPicker: createFakePhotoPicker(fileInputPhotoPicker),

@@ -1,0 +1,6 @@
+import type { Reader } from '../../storage/definitions';
+import { JOURNAL_MONTHS } from '../journal/journalTables';
+
+export function countPlates(reader: Reader): number {
+  return reader.getRecords(JOURNAL_MONTHS).reduce((sum, month) => sum + month.plateCount, 0);
+}
