@@ -5,7 +5,13 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** These files are in no TypeScript project, so rules that need types skip them. */
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'benchmarks/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'test/**',
+  'e2e/**',
+  'benchmarks/**',
+  'playwright.config.ts',
+];
 
 export default defineConfig(
   globalIgnores(['android', 'ios', '.dev', 'coverage', 'test-results', '**/dist']),
@@ -35,7 +41,12 @@ export default defineConfig(
     ignores: TEST_FILES,
     languageOptions: {
       parserOptions: {
-        project: ['tsconfig.json', 'tsconfig.node.json', 'dev/preview/tsconfig.json'],
+        project: [
+          'tsconfig.json',
+          'tsconfig.node.json',
+          'server/tsconfig.json',
+          'dev/preview/tsconfig.json',
+        ],
         tsconfigRootDir: import.meta.dirname,
       },
     },

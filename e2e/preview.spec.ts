@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { buildCredentials } from '../test/builders';
+import { requestSignInCode } from '../test/server/families';
 import { test } from './fixtures/test';
 
 test.use({ viewport: { width: 1440, height: 900 }, isMobile: false });
@@ -46,4 +48,22 @@ test('a device stays offline through a restart', async ({ openDevice }) => {
   await tablet.restart();
 
   await expect(tablet.page.locator('#status-bar')).toHaveAttribute('data-offline');
+});
+
+test('the preview opens with a paired tablet', async ({ page }) => {
+  const { tablet } = await openPreview(page);
+
+  await expect(tablet.getByText('No menu yet')).toBeVisible();
+});
+
+test('a link in the inbox opens on the phone', async ({ page, server }) => {
+  await openPreview(page);
+  const code = await requestSignInCode(server, buildCredentials());
+  const receivedUrl = page
+    .frame('phone')
+    .evaluate(() => new Promise((resolve) => window.services.links.addUrlListener(resolve)));
+
+  await page.getByRole('link', { name: 'Open link' }).click();
+
+  expect(await receivedUrl).toBe(`${server.url}/sign-in#code=${code}`);
 });

@@ -50,7 +50,7 @@ export function createFakeNetwork(realTransport: Transport): FakeNetwork {
   async function fetch(url: string, request: HttpRequest): Promise<HttpResponse> {
     const path = url.slice(realTransport.serverUrl.length);
     requests.push({ method: request.method, path });
-    if (isOffline) {
+    if (isOffline || request.signal.aborted) {
       throw createNetworkError();
     }
     const fault = findFault(request.method, path);

@@ -14,12 +14,22 @@ export async function initializeDevicesOnce(initializeDevices: () => Promise<voi
   });
 }
 
-export function markDevicesInitialized(): void {
+/** Erases both devices. At their next launch they get the demo family, or stay new. */
+export async function resetDevices(nextState: 'demo' | 'fresh'): Promise<void> {
+  await navigator.locks.request(INITIALIZED_KEY, async () => {
+    await eraseDevices();
+    if (nextState === 'fresh') {
+      markDevicesInitialized();
+    }
+  });
+}
+
+function markDevicesInitialized(): void {
   localStorage.setItem(INITIALIZED_KEY, 'true');
 }
 
 /** Erases the databases, files and secrets of both devices. */
-export async function eraseDevices(): Promise<void> {
+async function eraseDevices(): Promise<void> {
   localStorage.clear();
   const databases = await indexedDB.databases();
   await Promise.all(databases.map(({ name = '' }) => deleteDB(name)));

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import type { DevConnection } from '../devConnection';
-import { eraseDevices, markDevicesInitialized } from '../deviceStorage';
+import { resetDevices } from '../deviceStorage';
 import logoUrl from '../favicon.svg';
 import { ClockCard } from './ClockCard';
 import { DeviceControls } from './DeviceControls';
@@ -11,14 +11,8 @@ import { DEVICE_NAMES, restartDevice } from './devices';
 import { InboxCard } from './InboxCard';
 import { PushesCard } from './PushesCard';
 
-async function loadDemoFamily(): Promise<void> {
-  await eraseDevices();
-  DEVICE_NAMES.forEach(restartDevice);
-}
-
-async function loadNewDevices(): Promise<void> {
-  await eraseDevices();
-  markDevicesInitialized();
+async function resetPreview(nextState: 'demo' | 'fresh'): Promise<void> {
+  await resetDevices(nextState);
   DEVICE_NAMES.forEach(restartDevice);
 }
 
@@ -32,10 +26,10 @@ export function PreviewPage({ connection }: { connection: DevConnection }): Reac
           <h1>Child Meal Menu</h1>
           <p>Send a menu from the phone, then choose on the tablet.</p>
         </div>
-        <button className="button" onClick={() => void loadDemoFamily()}>
+        <button className="button" onClick={() => void resetPreview('demo')}>
           <Users size={18} aria-hidden /> Reset demo
         </button>
-        <button className="button primary" onClick={() => void loadNewDevices()}>
+        <button className="button primary" onClick={() => void resetPreview('fresh')}>
           <Sparkles size={18} aria-hidden /> Start fresh
         </button>
       </header>
