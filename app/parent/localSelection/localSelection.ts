@@ -5,10 +5,11 @@ import { loadJournalMonths } from '../journal/journalTables';
 import { recordChoice } from '../journal/recordChoice';
 import { queueCancel } from '../menus/cancelMenu';
 import { composeMenu, type MealDay } from '../menus/composeMenu';
+import { getDraftValue } from '../menus/menuDraft';
 import type { MenuContent } from '../menus/menuTemplates';
 import { createNextAttempt } from '../menus/nextAttempt';
 import { isSameOffer } from '../menus/sendMenu';
-import { getCurrentMenu } from '../menus/sentMenus';
+import { getCurrentMenu, storeSentMenu } from '../menus/sentMenus';
 import type { ParentClient } from '../parentClient';
 import { LOCAL_SELECTION } from './localSelectionState';
 
@@ -17,6 +18,7 @@ export async function startLocalSelection(
   client: ParentClient,
   content: MenuContent,
   mealDay: MealDay,
+  draftId?: string,
 ): Promise<'started' | 'empty'> {
   const { store, services } = client;
   const now = services.clock.now();
@@ -24,9 +26,9 @@ export async function startLocalSelection(
   if (!menu) return 'empty';
   const currentMenu = getCurrentMenu(store, now)?.menu;
   if (currentMenu && isSameOffer({ ...currentMenu, unavailableFoodIds: [] }, menu)) {
-    await startLocalAttempt(client, currentMenu);
+    await startLocalAttempt(client, currentMenu, draftId);
   } else {
-    await store.write((transaction) => showMenu(transaction, menu));
+    await store.write((transaction) => showMenu(transaction, menu, draftId));
   }
   return 'started';
 }
@@ -35,11 +37,12 @@ export async function startLocalSelection(
 export async function startLocalAttempt(
   { store, services }: ParentClient,
   menu: Menu,
+  draftId?: string,
 ): Promise<void> {
   const now = services.clock.now();
   await loadJournalMonths(store, [menu.mealDate]);
   await store.write((transaction) => {
-    showMenu(transaction, createNextAttempt(transaction, menu, now));
+    showMenu(transaction, createNextAttempt(transaction, menu, now), draftId);
     const currentMenu = getCurrentMenu(transaction, now)?.menu;
     if (currentMenu?.mealId === menu.mealId) queueCancel(transaction, currentMenu.id, now);
   });
@@ -56,7 +59,7 @@ export function saveLocalSelections(
   });
 }
 
-/** Writes the Plate. The child's view stays until the parent leaves it. */
+/** Writes the Plate and makes its menu a recent one. The child's view stays until the parent leaves it. */
 export async function submitLocalChoice(
   { store, services }: ParentClient,
   selections: Selections,
@@ -70,7 +73,9 @@ export async function submitLocalChoice(
     if (state?.menu.id !== menu.id || state.isSubmitted) return;
     const choice = { id: createUuid(), selections, submittedAt: now };
     recordChoice(transaction, { menu, choice, origin: 'phone' }, now);
-    transaction.setValue(LOCAL_SELECTION, { menu, selections, isSubmitted: true });
+    transaction.setValue(LOCAL_SELECTION, { ...state, selections, isSubmitted: true });
+    storeSentMenu(transaction, menu, 'done');
+    if (state.draftId) transaction.setValue(getDraftValue(state.draftId), null);
   });
 }
 
@@ -78,10 +83,11 @@ export function exitLocalSelection({ store }: ParentClient): Promise<void> {
   return store.write((transaction) => transaction.setValue(LOCAL_SELECTION, null));
 }
 
-function showMenu(transaction: Transaction, menu: Menu): void {
+function showMenu(transaction: Transaction, menu: Menu, draftId?: string): void {
   transaction.setValue(LOCAL_SELECTION, {
     menu,
     selections: menu.initialSelections,
     isSubmitted: false,
+    draftId,
   });
 }

@@ -5,6 +5,8 @@ export interface LocalSelection {
   menu: Menu;
   selections: Selections;
   isSubmitted: boolean;
+  /** The draft that menu came from. It is kept until the child answers. */
+  draftId?: string;
 }
 
 /** While this is set, the phone shows only the child's menu, also after a restart. */

@@ -1,7 +1,43 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useReader } from '../../storage/hooks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
+import { Text } from '../../ui/Text';
+import { useParentNavigation } from '../navigation/routes';
+import { useParentClient } from '../ParentClientContext';
+import { MenuList } from './MenuList';
+import { getSavedMenus } from './savedMenus';
+import { useMenuSender } from './useMenuSender';
 
 export function MenusScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Menus" />}>{null}</Screen>;
+  const navigation = useParentNavigation();
+  const savedMenus = getSavedMenus(useReader(useParentClient().store));
+  const sender = useMenuSender(() => navigation.navigate('Tabs', { screen: 'Home' }));
+  const openBuilder = (): void => navigation.navigate('MenuBuilder', {});
+
+  if (savedMenus.length === 0) {
+    return (
+      <Screen header={<TabHeader title="Menus" />}>
+        <EmptyState
+          title="No saved menus yet"
+          message="Save a menu for mornings, school or dinner, and send it any day with one tap."
+        >
+          <Button label="New menu" icon={Plus} onPress={openBuilder} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  const newMenuButton = <Button label="New menu" icon={Plus} isCompact onPress={openBuilder} />;
+  return (
+    <Screen header={<TabHeader title="Menus" trailing={newMenuButton} />}>
+      <MenuList menus={savedMenus} sender={sender} />
+      <Text variant="caption" color="textSecondary" align="center">
+        Tap a menu to edit it, send it for tomorrow or choose on this phone.
+      </Text>
+      {sender.confirmationSheet}
+    </Screen>
+  );
 }

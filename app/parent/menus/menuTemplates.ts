@@ -13,6 +13,7 @@ const TemplateSectionSchema = v.object({
   ...v.omit(SectionSchema, ['foods']).entries,
   foodIds: v.pipe(v.array(FoodIdSchema), v.maxLength(MAX_SECTION_FOOD_COUNT)),
 });
+export type TemplateSection = v.InferOutput<typeof TemplateSectionSchema>;
 
 /** A saved menu. It refers to kitchen foods by id, so it follows their edits. */
 export const MenuTemplateSchema = v.object({
@@ -28,3 +29,12 @@ export type MenuTemplate = v.InferOutput<typeof MenuTemplateSchema>;
 export type MenuContent = Pick<MenuTemplate, 'title' | 'slot' | 'sections'>;
 
 export const MENU_TEMPLATES: Table<MenuTemplate> = { id: 'menuTemplates' };
+
+export function isSameContent(left: MenuContent, right: MenuContent): boolean {
+  return serializeContent(left) === serializeContent(right);
+}
+
+function serializeContent({ title, slot, sections }: MenuContent): string {
+  const sectionFields = sections.map(({ name, pickLimit, foodIds }) => [name, pickLimit, foodIds]);
+  return JSON.stringify([title, slot, sectionFields]);
+}

@@ -23,11 +23,15 @@ export async function reopenMenu(
   });
 }
 
-/** Reopens menu with foodId deselected and pictured as "No more today". */
+/** Reopens menu with foodIds deselected and pictured as "No more today". */
 export function markFoodUnavailable(
   client: ParentClient,
   menu: Menu,
-  foodId: string,
+  ...foodIds: string[]
 ): Promise<ReopenResult> {
-  return reopenMenu(client, { ...menu, unavailableFoodIds: [...menu.unavailableFoodIds, foodId] });
+  return reopenMenu(client, addUnavailableFoods(menu, foodIds));
+}
+
+export function addUnavailableFoods(menu: Menu, foodIds: string[]): Menu {
+  return { ...menu, unavailableFoodIds: [...menu.unavailableFoodIds, ...foodIds] };
 }

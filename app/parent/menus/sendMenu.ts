@@ -1,15 +1,18 @@
 import { MenuSchema, type Menu } from '@child-meal-menu/contracts/menu';
 import * as v from 'valibot';
+import type { Reader } from '../../storage/definitions';
 import type { Transaction } from '../../storage/transaction';
 import { enqueueOperation } from '../../sync/outbox';
 import { isMenuExpired } from '../../time/menuExpiry';
 import type { ParentClient } from '../parentClient';
 import { getQueuedEntries, PARENT_OUTBOX, REJECTED_OPERATION } from '../sync/parentOutbox';
 import { composeMenu, createMealFields, type MealDay } from './composeMenu';
+import { getDraftValue } from './menuDraft';
 import type { MenuContent } from './menuTemplates';
+import { recordOmittedFoods } from './omittedFoods';
 import { getCurrentMenu } from './sentMenus';
 
-export type SendResult = 'queued' | 'alreadySent' | 'empty';
+type SendResult = 'queued' | 'alreadySent' | 'empty';
 
 const OfferSchema = v.pick(MenuSchema, [
   'title',
@@ -19,26 +22,31 @@ const OfferSchema = v.pick(MenuSchema, [
   'unavailableFoodIds',
 ]);
 
-/** Puts content in the outbox as a new meal. Sending the current menu again changes nothing. */
+/**
+ * Puts content in the outbox as a new meal, and clears draftId if it came from a draft.
+ * Sending the current menu again queues nothing.
+ */
 export function sendMenu(
   { store, services }: ParentClient,
   content: MenuContent,
   mealDay: MealDay,
+  draftId?: string,
 ): Promise<SendResult> {
   const now = services.clock.now();
   return store.write((transaction) => {
     const menu = composeMenu(transaction, content, mealDay, now);
     if (!menu) return 'empty';
-    const current = getCurrentMenu(transaction, now);
-    if (current && current.status !== 'stale' && isSameOffer(current.menu, menu))
-      return 'alreadySent';
+    if (draftId) transaction.setValue(getDraftValue(draftId), null);
+    if (isAlreadySent(transaction, menu, now)) return 'alreadySent';
     queueSend(transaction, menu, now);
+    recordOmittedFoods(transaction, menu, content);
     return 'queued';
   });
 }
 
-export function resendMenu(client: ParentClient, content: MenuContent): Promise<SendResult> {
-  return sendMenu(client, content, 'today');
+export function isAlreadySent(reader: Reader, menu: Menu, now: number): boolean {
+  const current = getCurrentMenu(reader, now);
+  return current !== null && current.status !== 'stale' && isSameOffer(current.menu, menu);
 }
 
 /** Lets a stale Send go. If its meal date has passed, it goes as a new meal for today. */

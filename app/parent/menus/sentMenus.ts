@@ -4,6 +4,7 @@ import type { Reader, Table } from '../../storage/definitions';
 import type { Transaction } from '../../storage/transaction';
 import { DAY_MS } from '../../time/durations';
 import { isMenuExpired } from '../../time/menuExpiry';
+import { getTablet } from '../settings/family';
 import { getQueuedEntries, isStaleSend } from '../sync/parentOutbox';
 
 const RETENTION_MS = 30 * DAY_MS;
@@ -40,6 +41,11 @@ export function getCurrentMenu(reader: Reader, now: number): CurrentMenu | null 
       status: isStaleSend(queuedSend, now) ? 'stale' : 'queued',
     };
   }
+  return getActiveMenu(reader, now);
+}
+
+/** Returns the unanswered menu that the server holds, which a queued Send will replace. */
+function getActiveMenu(reader: Reader, now: number): CurrentMenu | null {
   const active = getSentMenus(reader).find(({ status }) => isActiveStatus(status));
   if (!active || isMenuExpired(active.menu, now)) return null;
   return { menu: active.menu, status: active.status === 'opened' ? 'opened' : 'sent' };
@@ -57,4 +63,8 @@ export function pruneSentMenus(transaction: Transaction, now: number): void {
   for (const { id, menu } of getSentMenus(transaction).slice(MIN_RETAINED_COUNT)) {
     if (now - menu.sentAt > RETENTION_MS) transaction.deleteRecord(SENT_MENUS, id);
   }
+}
+
+export function isChildChoosing(reader: Reader, now: number): boolean {
+  return getTablet(reader) !== null && getActiveMenu(reader, now)?.status === 'opened';
 }
