@@ -67,3 +67,11 @@ test('a link in the inbox opens on the phone', async ({ page, server }) => {
 
   expect(await receivedUrl).toBe(`${server.url}/sign-in#code=${code}`);
 });
+
+test('a scaled device receives clicks', async ({ page }) => {
+  const { kitchenTab } = await openPreview(page);
+
+  await kitchenTab.click();
+
+  await expect(kitchenTab).toHaveAttribute('aria-selected', 'true');
+});

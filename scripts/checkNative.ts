@@ -12,6 +12,10 @@ interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|e2e|server|catalog\/artwork)\/|node_modules\/(react-native-web|react-dom)\//;
 
@@ -78,8 +82,9 @@ function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
 }
 
 function checkBundleSources(platform: Platform, sourceMapPath: string): void {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  const forbiddenPaths = sources
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexSourceMap;
+  const forbiddenPaths = sections
+    .flatMap((section) => section.map.sources)
     .map((source) => relative(process.cwd(), source))
     .filter((path) => FORBIDDEN_SOURCE_PATTERN.test(path));
   if (forbiddenPaths.length > 0) {

@@ -7,7 +7,6 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   background: #0d0f0e;
   box-shadow:
     inset 0 0 0 3px var(--casing),

@@ -22,7 +22,10 @@ export function DeviceFrame({ deviceName }: { deviceName: DeviceName }): ReactEl
 
   return (
     <div ref={containerRef} className="device-container">
-      <div className={`device-frame ${deviceName}`} style={{ padding: bezelWidth, scale }}>
+      <div
+        className={`device-frame ${deviceName}`}
+        style={{ padding: bezelWidth, transform: `translate(-50%, -50%) scale(${scale})` }}
+      >
         <iframe
           name={deviceName}
           title={label}
