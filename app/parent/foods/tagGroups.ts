@@ -36,3 +36,7 @@ export function getGroupTags(food: FoodTags, groupId: TagGroup['id']): readonly 
 export function getFoodTags(food: FoodTags): Tag[] {
   return TAG_GROUPS.flatMap((group) => getGroupTags(food, group.id));
 }
+
+export function toggleTag(tags: readonly Tag[], tag: Tag): Tag[] {
+  return tags.includes(tag) ? tags.filter((otherTag) => otherTag !== tag) : [...tags, tag];
+}

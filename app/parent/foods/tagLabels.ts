@@ -31,7 +31,7 @@ export const TAG_LABELS: Record<Tag, string> = {
   multicolor: 'Many colors',
 };
 
-/** Only the tags whose label leaves room for doubt have a definition. Every texture has one. */
+/** Every texture and temperature has a definition. Flavors and colors have none. */
 export const TAG_DEFINITIONS: Partial<Record<Tag, string>> = {
   crunchy: 'Hard and loud all the way through, like raw carrot',
   crispy: 'A thin, light shell that breaks easily, like a nugget',
@@ -43,6 +43,4 @@ export const TAG_DEFINITIONS: Partial<Record<Tag, string>> = {
   warm: 'Cooked and cooled a little, like toast',
   room: 'From the pantry, like crackers',
   cold: 'From the fridge or freezer, like milk',
-  savory: 'Meaty, cheesy or brothy',
-  mild: 'Plain, with little taste',
 };

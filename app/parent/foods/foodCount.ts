@@ -1,0 +1,3 @@
+export function formatFoodCount(count: number): string {
+  return count === 1 ? '1 food' : `${count} foods`;
+}

@@ -1,0 +1,28 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { useParentNavigation } from '../navigation/routes';
+
+export function AddFoodButtons({ isPrimary }: { isPrimary: boolean }): ReactElement {
+  const navigation = useParentNavigation();
+  return (
+    <ButtonRow>
+      <Button
+        label="Add from library"
+        icon={Plus}
+        variant={isPrimary ? 'primary' : 'secondary'}
+        isCompact
+        onPress={() => navigation.navigate('Library')}
+      />
+      <Button
+        label="Custom food"
+        icon={Camera}
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('FoodForm', {})}
+      />
+    </ButtonRow>
+  );
+}

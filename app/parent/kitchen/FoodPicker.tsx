@@ -1,0 +1,88 @@
+import { MAX_SECTION_FOOD_COUNT } from '@child-meal-menu/contracts/menu';
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { toggleFood } from '../../selection/toggleFood';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { FoodTile } from '../../ui/FoodTile';
+import { NavigationHeader } from '../../ui/NavigationHeader';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { useBanner } from '../../ui/useBanner';
+import { useFoodSearch } from '../foods/useFoodSearch';
+import { FREE_KITCHEN_LIMIT } from '../subscription/access';
+import { KitchenGrid } from './KitchenGrid';
+import { getAvailabilityProps, useKitchen } from './useKitchen';
+
+interface Props {
+  sectionName: string;
+  /** The foods of the section, in the order that they were picked. */
+  foodIds: string[];
+  /** Called for every pick. */
+  onChange(foodIds: string[]): void;
+  /** Called for Done and for every kind of Back. */
+  onClose(): void;
+}
+
+/** A whole screen, rendered inside the caller's route so that it stays mounted under Library. */
+export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): ReactElement {
+  const showBanner = useBanner();
+  const kitchen = useKitchen();
+  const [initialItems] = useState(kitchen.itemsById);
+  const newFoodsFirst = useMemo(
+    () => [
+      ...kitchen.foods.filter((food) => !initialItems.has(food.id)),
+      ...kitchen.foods.filter((food) => initialItems.has(food.id)),
+    ],
+    [kitchen.foods, initialItems],
+  );
+  const search = useFoodSearch(newFoodsFirst);
+  const pickedIds = foodIds.filter((foodId) => kitchen.itemsById.has(foodId));
+  usePreventRemove(true, onClose);
+
+  function togglePick(foodId: string): void {
+    const result = toggleFood(pickedIds, foodId, MAX_SECTION_FOOD_COUNT);
+    if (result.status === 'limitReached') {
+      showBanner({ message: `A section holds up to ${MAX_SECTION_FOOD_COUNT} foods.` });
+    } else if (result.status === 'selected' && kitchen.lockedFoodIds.has(foodId)) {
+      showBanner({ message: `Only your first ${FREE_KITCHEN_LIMIT} foods can go on new menus.` });
+    } else {
+      onChange(result.foodIds);
+    }
+  }
+
+  const header = (
+    <>
+      <NavigationHeader
+        title={sectionName}
+        onBack={onClose}
+        trailing={<Badge label={`${pickedIds.length}/${MAX_SECTION_FOOD_COUNT}`} />}
+      />
+      {kitchen.foods.length > 0 && (
+        <SearchField
+          label="Search your foods"
+          value={search.query.text}
+          onChangeText={search.setText}
+        />
+      )}
+    </>
+  );
+  const footer = kitchen.foods.length > 0 && <Button label="Done" onPress={onClose} />;
+  return (
+    <Screen layout="list" header={header} footer={footer}>
+      <KitchenGrid
+        kitchen={kitchen}
+        search={search}
+        isAddPrimary={false}
+        renderTile={(food) => (
+          <FoodTile
+            food={food}
+            {...getAvailabilityProps(kitchen, food.id)}
+            isSelected={pickedIds.includes(food.id)}
+            onPress={() => togglePick(food.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRecords } from '../../storage/hooks';
+import { Badge } from '../../ui/Badge';
+import { formatFoodCount } from '../foods/foodCount';
+import { useParentClient } from '../ParentClientContext';
+import { useAccess } from '../subscription/useAccess';
+import { KITCHEN_ITEMS } from './kitchenItems';
+
+export function KitchenCounter(): ReactElement {
+  const itemCount = useRecords(useParentClient().store, KITCHEN_ITEMS).length;
+  const { isSubscribed, kitchenLimit } = useAccess();
+  const count = isSubscribed ? formatFoodCount(itemCount) : `${itemCount} of ${kitchenLimit} foods`;
+  return (
+    <View accessible role="img" aria-label={`${count} in your kitchen`}>
+      <Badge
+        label={isSubscribed ? count : `${itemCount}/${kitchenLimit}`}
+        tone={itemCount > kitchenLimit ? 'notice' : 'accent'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconComponent } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+interface Props {
+  label: string;
+  icon: IconComponent;
+  onPress(): void;
+}
+
+/** A button with its icon above its label, so that four fit in a row. */
+export function PictureSourceButton({ label, icon, onPress }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor: colors.accentContainer }]}
+    >
+      <Icon icon={icon} color="accent" />
+      <Text variant="captionBold" color="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: 64,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.sm,
+    borderRadius: RADII.control,
+  },
+});

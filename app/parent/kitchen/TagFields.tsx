@@ -1,0 +1,24 @@
+import type { FoodTags } from '@child-meal-menu/contracts/tags';
+import { Fragment, type ReactElement } from 'react';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { getGroupTags, TAG_GROUPS } from '../foods/tagGroups';
+import { TagOptions } from '../foods/TagOptions';
+import { toggleFoodTag } from './foodOverride';
+
+interface Props {
+  tags: FoodTags;
+  onChange(tags: FoodTags): void;
+}
+
+export function TagFields({ tags, onChange }: Props): ReactElement[] {
+  return TAG_GROUPS.map((group) => (
+    <Fragment key={group.id}>
+      <SectionHeading title={group.label} isSubtle />
+      <TagOptions
+        group={group}
+        selectedTags={getGroupTags(tags, group.id)}
+        onToggle={(tag) => onChange(toggleFoodTag(tags, group.id, tag))}
+      />
+    </Fragment>
+  ));
+}

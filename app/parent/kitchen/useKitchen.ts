@@ -1,0 +1,41 @@
+import type { Food } from '@child-meal-menu/contracts/food';
+import { useMemo } from 'react';
+import { useRecords } from '../../storage/hooks';
+import { useParentClient } from '../ParentClientContext';
+import { useAccess } from '../subscription/useAccess';
+import { KITCHEN_ITEMS, type KitchenItem } from './kitchenItems';
+import { getLockedFoodIds } from './kitchenLimit';
+
+const NAME_COLLATOR = new Intl.Collator();
+
+export interface Kitchen {
+  /** Sorted by name. */
+  foods: readonly Food[];
+  itemsById: ReadonlyMap<string, KitchenItem>;
+  lockedFoodIds: ReadonlySet<string>;
+}
+
+export function useKitchen(): Kitchen {
+  const items = useRecords(useParentClient().store, KITCHEN_ITEMS);
+  const { kitchenLimit } = useAccess();
+  return useMemo(
+    () => ({
+      foods: items
+        .map((item) => item.food)
+        .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name)),
+      itemsById: new Map(items.map((item) => [item.id, item])),
+      lockedFoodIds: getLockedFoodIds(items, kitchenLimit),
+    }),
+    [items, kitchenLimit],
+  );
+}
+
+/** Returns the FoodTile props that show whether a kitchen food can be offered. */
+export function getAvailabilityProps(
+  { itemsById, lockedFoodIds }: Kitchen,
+  foodId: string,
+): { isUnavailable: boolean; caption?: string } {
+  if (lockedFoodIds.has(foodId)) return { isUnavailable: true, caption: 'Over the limit' };
+  if (itemsById.get(foodId)?.isOutOfStock) return { isUnavailable: true, caption: 'Out for now' };
+  return { isUnavailable: false };
+}
