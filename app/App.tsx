@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ChildApp } from './child/ChildApp';
 import { JoinScreen } from './child/JoinScreen';
+import { OnboardingApp } from './parent/onboarding/OnboardingApp';
+import { useSignInLink } from './parent/onboarding/useSignInLink';
 import { ParentApp } from './parent/ParentApp';
 import { createRuntime, type Runtime } from './runtime';
 import type { Services } from './services/Services';
@@ -42,11 +44,17 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function CurrentRole({ runtime }: { runtime: Runtime }): ReactNode {
   const state = useObservable(runtime);
+  const isSigningIn = state.status === 'onboarding' && state.session.status !== 'awaitingFamily';
+  const link = useSignInLink(isSigningIn || state.status === 'loading');
   switch (state.status) {
     case 'loading':
       return null;
     case 'failed':
       return <RecoveryScreen onRetry={() => void runtime.load()} />;
+    case 'onboarding':
+      return (
+        <OnboardingApp installation={state.installation} session={state.session} link={link} />
+      );
     case 'joining':
       return (
         <JoinScreen installation={state.installation} isRoleFixed={state.session.isRoleFixed} />

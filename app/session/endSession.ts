@@ -12,7 +12,7 @@ import {
 } from './installation';
 
 /**
- * Ends the session of deviceId, after a sign-out or a revocation, and needs no network.
+ * Ends the session of deviceId, after a revocation or the loss of its secret.
  * A phone keeps its data and shows Welcome. A tablet erases its data and shows Join.
  */
 export function endSession({ store }: Installation, deviceId: string | null): Promise<void> {
@@ -24,17 +24,25 @@ export function endSession({ store }: Installation, deviceId: string | null): Pr
       transaction.setRecord(PENDING_ERASURES, { id: getTabletStorageName(session.familyId) });
       transaction.setValue(SESSION, { status: 'joining', isRoleFixed: true });
     } else {
-      transaction.setValue(SESSION, { status: 'signedOut' });
+      transaction.setValue(SESSION, { status: 'signedOut', reason: 'revoked' });
     }
   });
 }
 
-/** Signs a phone out and erases its kitchen, journal and photos for familyId. */
+/** Returns a phone to Welcome, and needs no network. Codes already emailed to it stop working. */
+export function resetSession({ store }: Installation): Promise<void> {
+  return store.write((transaction) => {
+    retireCredentials(transaction);
+    transaction.setValue(SESSION, { status: 'signedOut' });
+  });
+}
+
+/** Signs a phone out and erases its kitchen, journal and photos, after familyId was deleted. */
 export function endSessionAndErase({ store }: Installation, familyId: string): Promise<void> {
   return store.write((transaction) => {
     retireCredentials(transaction);
     transaction.setRecord(PENDING_ERASURES, { id: getFamilyStorageName(familyId) });
-    transaction.setValue(SESSION, { status: 'signedOut' });
+    transaction.setValue(SESSION, { status: 'signedOut', reason: 'accountDeleted' });
   });
 }
 

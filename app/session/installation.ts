@@ -4,8 +4,11 @@ import type { Table, Value } from '../storage/definitions';
 import { openStore, type Store } from '../storage/store';
 import { createHttpClient, type HttpClient } from '../sync/httpClient';
 
+/** revoked: the phone was removed or the account was deleted. The server does not say which. */
+export type SignOutReason = 'revoked' | 'accountDeleted';
+
 export type OnboardingSession =
-  | { status: 'signedOut' }
+  | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'awaitingCode'; email: string }
   | { status: 'awaitingFamily'; email: string };
 export type ParentSession = {

@@ -8,6 +8,7 @@ import {
 import { AcknowledgementSchema } from '@child-meal-menu/contracts/sync';
 import { v4 as createUuid } from 'uuid';
 import { createApiClient } from '../sync/apiClient';
+import { hasErrorCode } from '../sync/errors';
 import { readOrCreateCredentials, retireCredentials } from './credentials';
 import { getDeviceName } from './deviceName';
 import { endSession } from './endSession';
@@ -23,15 +24,25 @@ export async function requestSignIn(installation: Installation, email: string): 
   await setSession(installation, { status: 'awaitingCode', email });
 }
 
-/** Returns to Welcome. Codes that were already emailed stop working on this device. */
-export function cancelSignIn({ store }: Installation): Promise<void> {
-  return store.write((transaction) => {
-    retireCredentials(transaction);
-    transaction.setValue(SESSION, { status: 'signedOut' });
-  });
+/** restarted: the server had revoked this device's credentials, so a new email was sent. */
+export async function verifySignIn(
+  installation: Installation,
+  code: string,
+): Promise<'signedIn' | 'restarted'> {
+  try {
+    await redeemSignInCode(installation, code);
+    return 'signedIn';
+  } catch (error) {
+    const session = installation.store.getValue(SESSION);
+    if (!hasErrorCode(error, 'device_revoked') || session.status !== 'awaitingCode') throw error;
+    // A code is bound to the credentials that requested it.
+    await installation.store.write(retireCredentials);
+    await requestSignIn(installation, session.email);
+    return 'restarted';
+  }
 }
 
-export async function verifySignIn(installation: Installation, code: string): Promise<void> {
+async function redeemSignInCode(installation: Installation, code: string): Promise<void> {
   const body: VerifyRequest = {
     ...(await readOrCreateCredentials(installation)),
     deviceName: getDeviceName(installation.services.deviceInfo),

@@ -7,7 +7,16 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
+import { useValue } from '../../storage/hooks';
 import { useTheme } from '../../ui/theme';
+import { SetupPairingScreen } from '../onboarding/SetupPairingScreen';
+import { SETUP_STEP } from '../onboarding/setupStep';
+import { StartingFoodsScreen } from '../onboarding/StartingFoodsScreen';
+import { PairTabletScreen } from '../pairing/PairTabletScreen';
+import { useParentClient } from '../ParentClientContext';
+import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -15,6 +24,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function ParentNavigator(): ReactElement {
   const { push } = useServices();
+  const setupStep = useValue(useParentClient().store, SETUP_STEP);
   const { colors, isDark } = useTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -30,7 +40,17 @@ export function ParentNavigator(): ReactElement {
   return (
     <NavigationContainer ref={navigation} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {setupStep === 'pairing' && (
+          <Stack.Screen name="SetupPairing" component={SetupPairingScreen} />
+        )}
+        {setupStep === 'startingFoods' && (
+          <Stack.Screen name="StartingFoods" component={StartingFoodsScreen} />
+        )}
+        {setupStep === 'complete' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="PairTablet" component={PairTabletScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

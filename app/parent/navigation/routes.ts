@@ -14,6 +14,8 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
+  SetupPairing: undefined;
+  StartingFoods: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Library: undefined;
   /** foodId edits a kitchen food. Without it, a custom food is created, starting from name. */
@@ -24,6 +26,7 @@ export type StackRoutes = {
   Snapshot: { startDate: string; endDate: string };
   Subscription: undefined;
   Settings: undefined;
+  DeleteAccount: undefined;
   PairTablet: undefined;
   Backup: undefined;
 };

@@ -1,0 +1,44 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useReader } from '../../storage/hooks';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { ListRow } from '../../ui/ListRow';
+import { useAction } from '../../ui/useAction';
+import { useBanner } from '../../ui/useBanner';
+import { deleteAllPlates } from '../journal/editPlates';
+import { useParentClient } from '../ParentClientContext';
+import { countPlates, formatPlateCount } from './plateCount';
+
+export function DeleteHistoryRow(): ReactElement {
+  const { store } = useParentClient();
+  const showBanner = useBanner();
+  const plateCount = countPlates(useReader(store));
+  const hasPlates = plateCount > 0;
+  const [isOpen, setIsOpen] = useState(false);
+  const deleteHistory = useAction(async () => {
+    await deleteAllPlates(store);
+    setIsOpen(false);
+    showBanner({ message: 'History deleted.' });
+  }, 'Couldn’t delete the history. Try again.');
+  return (
+    <>
+      <ListRow
+        icon={Trash}
+        title="Delete all history"
+        subtitle={`${hasPlates ? formatPlateCount(plateCount) : 'No plates'} on this phone`}
+        isDestructive={hasPlates}
+        onPress={hasPlates ? () => setIsOpen(true) : undefined}
+      />
+      <ConfirmSheet
+        isOpen={isOpen}
+        title="Delete all history?"
+        message="Every plate and note on this phone is erased. Your kitchen and saved menus stay. This can’t be undone."
+        confirmLabel={`Delete ${formatPlateCount(plateCount)}`}
+        isDestructive
+        isBusy={deleteHistory.isBusy}
+        onConfirm={deleteHistory.run}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

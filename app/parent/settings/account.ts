@@ -1,0 +1,41 @@
+import { AcknowledgementSchema } from '@child-meal-menu/contracts/sync';
+import { readCredentials } from '../../session/credentials';
+import { endSession, endSessionAndErase, resetSession } from '../../session/endSession';
+import { requestAccessToken } from '../../sync/apiClient';
+import { hasErrorCode } from '../../sync/errors';
+import type { ParentClient } from '../parentClient';
+import { PARENT_OUTBOX } from '../sync/parentOutbox';
+
+/** Needs no network. Discards the unsent changes, which would be outdated at the next sign-in. */
+export async function signOut({ store, installation }: ParentClient): Promise<void> {
+  await store.write((transaction) => {
+    for (const { id, operation } of transaction.getRecords(PARENT_OUTBOX)) {
+      if (operation.type !== 'mirrorEntitlement') transaction.deleteRecord(PARENT_OUTBOX, id);
+    }
+  });
+  await resetSession(installation);
+}
+
+/**
+ * Erases this phone's data only after the server has acknowledged the deletion. device_revoked
+ * is no acknowledgement: a phone that was removed from a live account receives it too.
+ */
+export async function deleteAccount(client: ParentClient): Promise<void> {
+  const { installation, deviceId, familyId } = client;
+  // Not client.api: the deletion revokes this device, and a sync that notices first closes the
+  // client, which would abort this request before its response.
+  const { http } = installation;
+  const credentials = await readCredentials(installation);
+  if (!credentials) throw new Error(`Device ${deviceId} has no stored credentials`);
+  try {
+    const accessToken = await requestAccessToken(http, credentials);
+    await http.requestJson(
+      { method: 'DELETE', path: '/family', accessToken },
+      AcknowledgementSchema,
+    );
+  } catch (error) {
+    if (!hasErrorCode(error, 'device_revoked')) throw error;
+    return endSession(installation, deviceId);
+  }
+  await endSessionAndErase(installation, familyId);
+}
