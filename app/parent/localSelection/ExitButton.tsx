@@ -19,7 +19,10 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 export function ExitButton({ icon, label, children, ...pressableProps }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable {...pressableProps} style={[styles.button, { backgroundColor: colors.surfaceMuted }]}>
+    <Touchable
+      {...pressableProps}
+      style={[styles.button, { backgroundColor: colors.surfaceMuted }]}
+    >
       {children}
       <Icon icon={icon} size={16} color="textSecondary" />
       <Text

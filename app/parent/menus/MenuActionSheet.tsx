@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet';
 import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
@@ -43,7 +44,7 @@ export function MenuActionSheet({ menu, sender, onClose }: Props): ReactElement 
   });
   const saveAction = useAction(async (recentMenu: RecentMenu) => {
     const title = recentMenu.hasDefaultTitle ? null : recentMenu.title;
-    const template = await saveMenu(client, recentMenu.id, { ...createDraft(recentMenu), title });
+    const template = await saveMenu(client, createUuid(), { ...createDraft(recentMenu), title });
     showBanner({ message: `Saved as “${template.title}”` });
   });
 

@@ -46,7 +46,9 @@ export function composeMenu(
       id: section.id,
       name: section.name,
       pickLimit: section.pickLimit,
-      foods: getKitchenItems(reader, [section]).filter((item) => !item.isOutOfStock).map((item) => item.food),
+      foods: getKitchenItems(reader, [section])
+        .filter((item) => !item.isOutOfStock)
+        .map((item) => item.food),
     }))
     .filter((section) => section.foods.length > 0);
   if (sections.length === 0) return null;

@@ -23,6 +23,16 @@ export function insertSection(
   return [...sections.slice(0, index), section, ...sections.slice(index)];
 }
 
+export function changeSection(
+  sections: TemplateSection[],
+  sectionId: string,
+  changes: Partial<TemplateSection>,
+): TemplateSection[] {
+  return sections.map((section) =>
+    section.id === sectionId ? { ...section, ...changes } : section,
+  );
+}
+
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
   const result = [...items];
   const movedItems = result.splice(fromIndex, 1);

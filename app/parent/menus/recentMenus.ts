@@ -1,5 +1,6 @@
 import type { Menu } from '@child-meal-menu/contracts/menu';
 import type { Reader } from '../../storage/definitions';
+import { REJECTED_OPERATION } from '../sync/parentOutbox';
 import { getKitchenItems } from './composeMenu';
 import { getDefaultTitle } from './menuDefaults';
 import { MENU_TEMPLATES, type MenuContent, type MenuTemplate } from './menuTemplates';
@@ -25,7 +26,7 @@ export function getRecentMenus(reader: Reader, mealDate: string): RecentMenu[] {
   const savedTitles = new Set(savedMenus.map((menu) => menu.title));
   const listedFoodKeys = new Set(savedMenus.map((menu) => getFoodKey(reader, menu)));
   const recentMenus: RecentMenu[] = [];
-  for (const { menu } of getSentMenus(reader)) {
+  for (const menu of getPastMenus(reader)) {
     if (recentMenus.length === MAX_RECENT_MENU_COUNT) break;
     const recentMenu = createRecentMenu(menu);
     const foodKey = getFoodKey(reader, recentMenu);
@@ -39,6 +40,13 @@ export function getRecentMenus(reader: Reader, mealDate: string): RecentMenu[] {
 export function retitleForDate<Listed extends ListedMenu>(menu: Listed, mealDate: string): Listed {
   if (isSavedMenu(menu) || !menu.hasDefaultTitle) return menu;
   return { ...menu, title: getDefaultTitle(menu.slot, mealDate) };
+}
+
+/** A rejected Send comes first, so that the parent does not have to build it again. */
+function getPastMenus(reader: Reader): Menu[] {
+  const menus = getSentMenus(reader).map(({ menu }) => menu);
+  const rejectedOperation = reader.getValue(REJECTED_OPERATION)?.operation;
+  return rejectedOperation?.type === 'sendMenu' ? [rejectedOperation.menu, ...menus] : menus;
 }
 
 function createRecentMenu({ id, title, slot, mealDate, sections }: Menu): RecentMenu {

@@ -12,7 +12,7 @@ import type { MenuContent } from './menuTemplates';
 import { recordOmittedFoods } from './omittedFoods';
 import { getCurrentMenu } from './sentMenus';
 
-type SendResult = 'queued' | 'alreadySent' | 'empty';
+export type SendResult = 'queued' | 'alreadySent' | 'empty';
 
 const OfferSchema = v.pick(MenuSchema, [
   'title',

@@ -1,3 +1,4 @@
+import type { Menu } from '@child-meal-menu/contracts/menu';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { useAction } from '../../ui/useAction';
@@ -7,76 +8,86 @@ import { useParentClient } from '../ParentClientContext';
 import { useFamily } from '../settings/useFamily';
 import { composeMenu, type MealDay } from './composeMenu';
 import type { MenuContent } from './menuTemplates';
-import { isAlreadySent, sendMenu } from './sendMenu';
+import { markFoodUnavailable, type ReopenResult } from './reopenMenu';
+import { confirmStaleSend, isAlreadySent, sendMenu, type SendResult } from './sendMenu';
 import { isChildChoosing } from './sentMenus';
 
-export const ALL_OUT_MESSAGE = 'Everything on this menu is out for now. You can change that in Kitchen.';
-export const SEND_FAILURE_MESSAGE = 'The menu wasn’t sent. Please try again.';
+export const ALL_OUT_MESSAGE =
+  'There’s no food left on this menu. Check what’s out for now in Kitchen.';
+
+const RESULT_MESSAGES = {
+  alreadySent: 'You already sent this menu.',
+  empty: ALL_OUT_MESSAGE,
+  expired: 'That meal’s day has passed. Send a new menu.',
+};
+
+type Send = () => Promise<SendResult | ReopenResult>;
 
 export interface MenuSender {
   sendContent(content: MenuContent, mealDay: MealDay, draftId?: string): void;
+  sendStaleMenu(): void;
+  reopenMeal(menu: Menu, unavailableFoodIds: string[]): void;
   chooseOnPhone(content: MenuContent, mealDay: MealDay, draftId?: string): void;
-  /** Calls send at once, or after the parent's confirmation while the child is choosing. */
-  guardSend(send: () => void): void;
   /** The screen renders this once. */
   confirmationSheet: ReactElement;
 }
 
-/** The one way for a screen to send a menu. onSent is called once the Send is on disk. */
+/**
+ * The one way for a screen to send a menu, so that each Send asks first while the child is choosing.
+ * onSent is called once the menu is in the outbox or on the server.
+ */
 export function useMenuSender(onSent: () => void): MenuSender {
   const client = useParentClient();
   const { store, services } = client;
   const { childNickname } = useFamily();
   const showBanner = useBanner();
-  const [pending, setPending] = useState<{ send: () => void } | null>(null);
+  const [pending, setPending] = useState<{ send: Send } | null>(null);
 
-  const sendAction = useAction(async (content: MenuContent, mealDay: MealDay, draftId?: string) => {
-    const result = await sendMenu(client, content, mealDay, draftId);
-    if (result === 'empty') {
-      showBanner({ message: ALL_OUT_MESSAGE });
-      return;
-    }
-    if (result === 'alreadySent') showBanner({ message: 'You already sent this menu.' });
-    onSent();
-  }, SEND_FAILURE_MESSAGE);
+  const sendAction = useAction(async (send: Send) => {
+    const result = await send();
+    if (result !== 'queued') showBanner({ message: RESULT_MESSAGES[result] });
+    if (result === 'queued' || result === 'alreadySent') onSent();
+  }, 'The menu wasn’t sent. Please try again.');
 
-  const localAction = useAction(async (content: MenuContent, mealDay: MealDay, draftId?: string) => {
-    const result = await startLocalSelection(client, content, mealDay, draftId);
-    if (result === 'empty') showBanner({ message: ALL_OUT_MESSAGE });
-  });
+  const localAction = useAction(
+    async (content: MenuContent, mealDay: MealDay, draftId?: string) => {
+      const result = await startLocalSelection(client, content, mealDay, draftId);
+      if (result === 'empty') showBanner({ message: ALL_OUT_MESSAGE });
+    },
+  );
 
-  function guardSend(send: () => void): void {
-    if (isChildChoosing(store, services.clock.now())) setPending({ send });
-    else send();
+  function requestSend(send: Send, isReplacement = true): void {
+    if (isReplacement && isChildChoosing(store, services.clock.now())) setPending({ send });
+    else sendAction.run(send);
   }
 
   function sendContent(content: MenuContent, mealDay: MealDay, draftId?: string): void {
     const now = services.clock.now();
     const menu = composeMenu(store, content, mealDay, now);
-    const send = (): void => sendAction.run(content, mealDay, draftId);
     const isReplacement = menu !== null && !isAlreadySent(store, menu, now);
-    if (isReplacement) guardSend(send);
-    else send();
+    requestSend(() => sendMenu(client, content, mealDay, draftId), isReplacement);
   }
 
-  const confirmationSheet = (
-    <ConfirmSheet
-      isOpen={pending !== null}
-      title="Replace the menu?"
-      message={describeReplacement(childNickname)}
-      confirmLabel="Replace menu"
-      cancelLabel="Keep the current menu"
-      onConfirm={() => {
-        setPending(null);
-        pending?.send();
-      }}
-      onClose={() => setPending(null)}
-    />
-  );
+  function confirmReplacement(): void {
+    setPending(null);
+    if (pending) sendAction.run(pending.send);
+  }
 
-  return { sendContent, chooseOnPhone: localAction.run, guardSend, confirmationSheet };
-}
-
-export function describeReplacement(childNickname: string): string {
-  return `${childNickname} is choosing right now. This replaces the menu on the tablet and clears the picks made so far.`;
+  return {
+    sendContent,
+    sendStaleMenu: () => requestSend(() => confirmStaleSend(client).then(() => 'queued')),
+    reopenMeal: (menu, foodIds) => requestSend(() => markFoodUnavailable(client, menu, ...foodIds)),
+    chooseOnPhone: localAction.run,
+    confirmationSheet: (
+      <ConfirmSheet
+        isOpen={pending !== null}
+        title="Replace the menu?"
+        message={`${childNickname} is choosing right now. The tablet will change to this menu, and the picks so far are cleared.`}
+        confirmLabel="Replace menu"
+        cancelLabel="Keep the current menu"
+        onConfirm={confirmReplacement}
+        onClose={() => setPending(null)}
+      />
+    ),
+  };
 }

@@ -1,0 +1,59 @@
+import { getChosenFoods } from '@child-meal-menu/contracts/menu';
+import Hand from 'lucide-react-native/icons/hand';
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { useAction } from '../../ui/useAction';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { HOME_ENTRIES } from '../journal/journalTables';
+import type { Plate } from '../journal/plate';
+import type { MenuSender } from '../menus/useMenuSender';
+import { useParentClient } from '../ParentClientContext';
+import { describeMealTime } from './homeText';
+import { MealCard } from './MealCard';
+import { PlateActions } from './PlateActions';
+import { PrepareList } from './PrepareList';
+
+const LATE_CHOICE_MESSAGE = 'Chosen from the earlier menu';
+
+interface Props {
+  plate: Plate;
+  kind: 'latest' | 'unprepared' | 'late';
+  sender: MenuSender;
+}
+
+export function PlateCard({ plate, kind, sender }: Props): ReactElement {
+  const { store, services } = useParentClient();
+  const { menu, choice } = plate;
+  const foods = getChosenFoods(menu, choice.selections);
+  const dismissAction = useAction(() =>
+    store.write((transaction) => transaction.deleteRecord(HOME_ENTRIES, plate.id)),
+  );
+  useAnnouncement(kind === 'late' ? LATE_CHOICE_MESSAGE : null);
+
+  return (
+    <MealCard
+      title={menu.title}
+      detail={describeMealTime(menu, choice.submittedAt, services.clock.now())}
+      step={kind === 'latest' ? 'Done' : undefined}
+    >
+      {kind === 'late' && <Notice icon={History} message={LATE_CHOICE_MESSAGE} />}
+      {foods.length > 0 ? (
+        <PrepareList plate={plate} foods={foods} isHiddenOncePrepared={kind === 'unprepared'} />
+      ) : (
+        <ListRow
+          icon={Hand}
+          title="Nothing chosen this time"
+          subtitle="You can offer it again later."
+        />
+      )}
+      {kind === 'late' ? (
+        <Button label="Dismiss" variant="secondary" isCompact onPress={dismissAction.run} />
+      ) : (
+        <PlateActions plate={plate} foods={foods} sender={sender} />
+      )}
+    </MealCard>
+  );
+}

@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useReader } from '../../storage/hooks';
+import { getLocalDate } from '../../time/calendarDate';
+import { Button } from '../../ui/Button';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { Text } from '../../ui/Text';
+import { getDefaultSlot } from '../menus/menuDefaults';
+import { MenuList } from '../menus/MenuList';
+import { getRecentMenus } from '../menus/recentMenus';
+import { getSavedMenus } from '../menus/savedMenus';
+import type { MenuSender } from '../menus/useMenuSender';
+import { useParentNavigation } from '../navigation/routes';
+import { useParentClient } from '../ParentClientContext';
+
+const MAX_SAVED_MENU_COUNT = 8;
+
+interface Props {
+  sender: MenuSender;
+  hasNewMenuButton: boolean;
+}
+
+/** Lists the saved menus, those for this time of day first, and then the recent ones. */
+export function SendAgainSection({ sender, hasNewMenuButton }: Props): ReactElement | null {
+  const { store, services } = useParentClient();
+  const navigation = useParentNavigation();
+  const reader = useReader(store);
+  const now = services.clock.now();
+  const slot = getDefaultSlot(now);
+  const savedMenus = getSavedMenus(reader).sort(
+    (left, right) => Number(right.slot === slot) - Number(left.slot === slot),
+  );
+  const menus = [
+    ...savedMenus.slice(0, MAX_SAVED_MENU_COUNT),
+    ...getRecentMenus(reader, getLocalDate(now)),
+  ];
+
+  if (menus.length === 0 && !hasNewMenuButton) return null;
+  const newMenuButton = hasNewMenuButton && (
+    <Button
+      label="New menu"
+      icon={Plus}
+      variant="text"
+      isCompact
+      onPress={() => navigation.navigate('MenuBuilder', {})}
+    />
+  );
+  return (
+    <>
+      <SectionHeading title="Send again" trailing={newMenuButton} />
+      {menus.length === 0 && (
+        <Text color="textSecondary">Menus that you send or save will be here.</Text>
+      )}
+      <MenuList menus={menus} sender={sender} />
+      {savedMenus.length > MAX_SAVED_MENU_COUNT && (
+        <Button
+          label="All saved menus"
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('Tabs', { screen: 'Menus' })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { FoodPicker } from '../kitchen/FoodPicker';
+import { changeSection } from '../menus/editSections';
+import { NEW_DRAFT_ID } from '../menus/menuDraft';
+import type { ScreenProps } from '../navigation/routes';
+import { MenuForm } from './MenuForm';
+import { useDraftEditor } from './useDraftEditor';
+
+export function MenuBuilderScreen({ route }: ScreenProps<'MenuBuilder'>): ReactElement {
+  const draftId = route.params.templateId ?? NEW_DRAFT_ID;
+  return <MenuBuilder key={draftId} draftId={draftId} />;
+}
+
+/** The form stays mounted behind the food picker, so that it keeps its scroll position. */
+function MenuBuilder({ draftId }: { draftId: string }): ReactElement {
+  const editor = useDraftEditor(draftId);
+  const [pickerSectionId, setPickerSectionId] = useState<string | null>(null);
+  const pickerSection = editor.draft.sections.find(({ id }) => id === pickerSectionId);
+
+  function openPicker(sectionId: string): void {
+    Keyboard.dismiss();
+    setPickerSectionId(sectionId);
+  }
+
+  return (
+    <>
+      <View style={pickerSection ? styles.hidden : styles.visible}>
+        <MenuForm
+          draftId={draftId}
+          editor={editor}
+          isActive={!pickerSection}
+          onAddFoods={openPicker}
+        />
+      </View>
+      {pickerSection && (
+        <FoodPicker
+          sectionName={pickerSection.name}
+          foodIds={pickerSection.foodIds}
+          onChange={(foodIds) =>
+            editor.updateDraft(({ sections }) => ({
+              sections: changeSection(sections, pickerSection.id, { foodIds }),
+            }))
+          }
+          onClose={() => setPickerSectionId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: 'none' },
+});
