@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
@@ -14,10 +14,18 @@ interface Props {
    * that scrolls by itself and pads its own content by SPACING.screen.
    */
   layout?: 'scroll' | 'list';
+  /** The ScrollView of the scroll layout. */
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, layout = 'scroll', children }: Props): ReactElement {
+export function Screen({
+  header,
+  footer,
+  layout = 'scroll',
+  scrollRef,
+  children,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -36,6 +44,7 @@ export function Screen({ header, footer, layout = 'scroll', children }: Props): 
       {header && <View style={[styles.column, styles.header]}>{header}</View>}
       {layout === 'scroll' ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

@@ -1,12 +1,10 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { getDraftValue } from '../menus/menuDraft';
-import { useParentNavigation } from '../navigation/routes';
+import { useExitBlocker } from '../navigation/useExitBlocker';
 import { useParentClient } from '../ParentClientContext';
 
 interface Options {
@@ -24,30 +22,17 @@ interface ExitGuard {
 /** Asks to save or discard before Close, Android's Back or the swipe gesture leaves the builder. */
 export function useExitGuard({ draftId, hasUnsavedChanges, onSave }: Options): ExitGuard {
   const { store } = useParentClient();
-  const navigation = useParentNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const isExitAllowedRef = useRef(false);
+  const { isBlocked, resumeExit, cancelExit, allowExit } = useExitBlocker(hasUnsavedChanges);
   const discardAction = useAction(() =>
     store.write((transaction) => transaction.setValue(getDraftValue(draftId), null)),
   );
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    if (isExitAllowedRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
-  });
-
-  function resumeExit(): void {
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
-
   function saveAndExit(): void {
-    setBlockedAction(null);
+    cancelExit();
     onSave(resumeExit);
   }
 
   function discardAndExit(): void {
-    setBlockedAction(null);
     discardAction.run();
     resumeExit();
   }
@@ -56,20 +41,13 @@ export function useExitGuard({ draftId, hasUnsavedChanges, onSave }: Options): E
     <>
       <Button label="Save changes" onPress={saveAndExit} />
       <Button label="Discard changes" variant="destructive" onPress={discardAndExit} />
-      <Button label="Keep editing" variant="text" onPress={() => setBlockedAction(null)} />
+      <Button label="Keep editing" variant="text" onPress={cancelExit} />
     </>
   );
   return {
-    allowExit() {
-      isExitAllowedRef.current = true;
-    },
+    allowExit,
     confirmationSheet: (
-      <Sheet
-        isOpen={blockedAction !== null}
-        title="Save your changes?"
-        footer={footer}
-        onClose={() => setBlockedAction(null)}
-      >
+      <Sheet isOpen={isBlocked} title="Save your changes?" footer={footer} onClose={cancelExit}>
         <Text color="textSecondary">Your changes to this menu aren’t saved yet.</Text>
       </Sheet>
     ),

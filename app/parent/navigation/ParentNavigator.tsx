@@ -17,6 +17,8 @@ import { useParentClient } from '../ParentClientContext';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
+import { MenuBuilderScreen } from '../menuBuilder/MenuBuilderScreen';
+import { MenuPreviewScreen } from '../menuBuilder/MenuPreviewScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -46,7 +48,9 @@ export function ParentNavigator(): ReactElement {
         {setupStep === 'startingFoods' && (
           <Stack.Screen name="StartingFoods" component={StartingFoodsScreen} />
         )}
-        {setupStep === 'complete' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {setupStep === 'complete' && <Stack.Screen name="Tabs" component={TabNavigator} />
+<Stack.Screen name="MenuBuilder" component={MenuBuilderScreen} />
+<Stack.Screen name="MenuPreview" component={MenuPreviewScreen} />}
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PairTablet" component={PairTabletScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />

@@ -1,3 +1,4 @@
+import type { Menu } from '@child-meal-menu/contracts/menu';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -22,6 +23,7 @@ export type StackRoutes = {
   FoodForm: { foodId?: string; name?: string };
   /** templateId edits a saved menu. Without it, the draft opens. */
   MenuBuilder: { templateId?: string };
+  MenuPreview: { menu: Menu };
   PlateDetail: PlateKey;
   Snapshot: { startDate: string; endDate: string };
   Subscription: undefined;

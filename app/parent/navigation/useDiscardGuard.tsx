@@ -1,7 +1,7 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { useExitBlocker } from './useExitBlocker';
 
 interface DiscardGuard {
   /** The question, for the screen to render. */
@@ -13,38 +13,22 @@ interface DiscardGuard {
 /** Asks before any navigation removes a screen that has unsaved changes. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const isSavedRef = useRef(false);
-
-  usePreventRemove(hasChanges, ({ data }) => {
-    if (isSavedRef.current) {
-      navigation.dispatch(data.action);
-    } else {
-      Keyboard.dismiss();
-      setBlockedAction(data.action);
-    }
-  });
-
-  function discardChanges(): void {
-    setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
-
+  const blocker = useExitBlocker(hasChanges);
   return {
     sheet: (
       <ConfirmSheet
-        isOpen={blockedAction !== null}
+        isOpen={blocker.isBlocked}
         title="Discard your changes?"
         message="They haven’t been saved yet."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        onConfirm={discardChanges}
-        onClose={() => setBlockedAction(null)}
+        onConfirm={blocker.resumeExit}
+        onClose={blocker.cancelExit}
       />
     ),
     leaveScreen() {
-      isSavedRef.current = true;
+      blocker.allowExit();
       navigation.goBack();
     },
   };
