@@ -48,9 +48,9 @@ export function ParentNavigator(): ReactElement {
         {setupStep === 'startingFoods' && (
           <Stack.Screen name="StartingFoods" component={StartingFoodsScreen} />
         )}
-        {setupStep === 'complete' && <Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="MenuBuilder" component={MenuBuilderScreen} />
-<Stack.Screen name="MenuPreview" component={MenuPreviewScreen} />}
+        {setupStep === 'complete' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        <Stack.Screen name="MenuBuilder" component={MenuBuilderScreen} />
+        <Stack.Screen name="MenuPreview" component={MenuPreviewScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PairTablet" component={PairTabletScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
