@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -12,7 +12,10 @@ interface Props {
   /** radio for one of several, checkbox for any of several, button for a chip that opens a sheet. */
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconComponent;
+  /** Shown instead of an icon, such as a color swatch. */
+  leading?: ReactNode;
   trailingIcon?: IconComponent;
+  'aria-label'?: string;
 }
 
 export function Chip({
@@ -21,7 +24,9 @@ export function Chip({
   isSelected = false,
   role = 'button',
   icon,
+  leading,
   trailingIcon,
+  'aria-label': accessibleName,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const color = isSelected ? 'onAccent' : 'textPrimary';
@@ -31,12 +36,13 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.chip, stateStyle]}>
-        {icon && <Icon icon={icon} size={16} color={color} />}
+        {icon ? <Icon icon={icon} size={16} color={color} /> : leading}
         <Text variant="tileLabel" color={color}>
           {label}
         </Text>

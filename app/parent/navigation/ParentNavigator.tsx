@@ -9,6 +9,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useValue } from '../../storage/hooks';
 import { useTheme } from '../../ui/theme';
+import { FoodFormScreen } from '../kitchen/FoodFormScreen';
+import { LibraryScreen } from '../kitchen/LibraryScreen';
 import { SetupPairingScreen } from '../onboarding/SetupPairingScreen';
 import { SETUP_STEP } from '../onboarding/setupStep';
 import { StartingFoodsScreen } from '../onboarding/StartingFoodsScreen';
@@ -55,6 +57,8 @@ export function ParentNavigator(): ReactElement {
         <Stack.Screen name="PairTablet" component={PairTabletScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="FoodForm" component={FoodFormScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -18,7 +18,7 @@ export type StackRoutes = {
   SetupPairing: undefined;
   StartingFoods: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Library: undefined;
+  Library: { searchText: string } | undefined;
   /** foodId edits a kitchen food. Without it, a custom food is created, starting from name. */
   FoodForm: { foodId?: string; name?: string };
   /** templateId edits a saved menu. Without it, the draft opens. */
