@@ -1,24 +1,12 @@
-import {
-  clipDrawing,
-  drawPatch,
-  drawSlab,
-  drawSolid,
-  drawStroke,
-  type Drawing,
-} from '../kit/drawing';
+import { clipDrawing, drawSolid, drawStroke, type Drawing } from '../kit/drawing';
 import { transformPath } from '../kit/geometry';
-import { createBlob, createRectangle, roughenPath } from '../kit/paths';
+import { roughenPath } from '../kit/paths';
 import type { Random } from '../kit/random';
 import { drawBowl } from '../kit/vessels';
+import { drawButterPat } from '../shapes/butterPat';
 
 const MOUND =
   'M60 250C52 212 78 190 102 180C104 148 132 128 164 124C180 96 216 84 246 90C284 76 322 92 338 116C376 118 402 146 406 174C442 186 460 220 452 254C420 360 92 360 60 250Z';
-const BUTTER = transformPath(createRectangle(62, 58, 12), {
-  x: 258,
-  y: 128,
-  rotate: 32,
-  scaleY: 0.6,
-});
 
 export function drawFood(random: Random): Drawing {
   // A ridge has one sharp edge and one blurred edge, so it does not read as a separate piece.
@@ -46,9 +34,8 @@ export function drawFood(random: Random): Drawing {
         drawRidge(396, 244, 168, 0.8),
         drawRidge(222, 274, 184, 1.2),
         drawRidge(326, 288, 172, 0.8),
-        drawPatch(createBlob(random, 260, 150, 60, 26, { jitter: 0.3 }), '#FFDD66', 0.6, 4),
       ],
     }),
-    drawSlab(BUTTER, 'butter', 'butter', { thickness: 18, gloss: 0.7 }),
+    drawButterPat(258, 128),
   ]);
 }

@@ -1,16 +1,10 @@
-import {
-  drawGroundShadow,
-  drawPatch,
-  drawSlab,
-  drawSolid,
-  drawStroke,
-  type Drawing,
-} from '../kit/drawing';
+import { drawGroundShadow, drawPatch, drawStroke, type Drawing } from '../kit/drawing';
 import { mapRange, transformPath, type Path } from '../kit/geometry';
 import type { Material } from '../kit/materials';
 import { createEllipse } from '../kit/paths';
 import { scatterPoints } from '../kit/points';
 import type { Random } from '../kit/random';
+import { drawSliceOfBread } from './slicedBread';
 
 /** A slice of sandwich bread, centered on the origin and about 370 px tall. */
 export const BREAD_OUTLINE =
@@ -18,7 +12,7 @@ export const BREAD_OUTLINE =
 
 export const BREAD_TRANSFORM = { x: 248, y: 240, rotate: -8, scaleY: 0.94 };
 
-export function createBreadPores(random: Random): Path {
+function createBreadPores(random: Random): Path {
   return scatterPoints(random, 250, 240, 140, 150, 30)
     .map(([x, y]) => createEllipse(x, y, random(3, 7), random(2, 3.5), -10))
     .join('');
@@ -26,22 +20,8 @@ export function createBreadPores(random: Random): Path {
 
 /** Draws an upright slice at `BREAD_TRANSFORM`, with `marks` on its crumb. */
 export function drawBreadSlice(crust: Material, crumb: Material, marks: Drawing): Drawing {
-  return [
-    drawGroundShadow(268, 434, 170, 22, -7),
-    drawSlab(transformPath(BREAD_OUTLINE, BREAD_TRANSFORM), crust, crust, {
-      thickness: 24,
-      offsetX: 16,
-      texture: 'baked',
-      shadow: 0,
-      depth: 4,
-    }),
-    drawSolid(transformPath(BREAD_OUTLINE, { ...BREAD_TRANSFORM, scale: 0.92 }), crumb, {
-      depth: 4,
-      shadow: 0,
-      texture: 'baked',
-      marks,
-    }),
-  ];
+  const bread = { outline: BREAD_OUTLINE, crust, crumb, drawCrumbMarks: (): Drawing => marks };
+  return [drawGroundShadow(268, 434, 170, 22, -7), drawSliceOfBread(bread, BREAD_TRANSFORM)];
 }
 
 export function drawToast(random: Random): Drawing {
