@@ -6,6 +6,7 @@ import { FoodStack } from '../../ui/FoodStack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { formatFoodCount } from '../foods/foodCount';
 import { useParentClient } from '../ParentClientContext';
 import { getKitchenItems } from './composeMenu';
 import type { MenuContent } from './menuTemplates';
@@ -42,7 +43,7 @@ export function MenuRow({
         <View style={styles.texts}>
           <Text variant="rowTitle">{content.title}</Text>
           <Text variant="caption" color="textSecondary">
-            {`${category} · ${foods.length} ${foods.length === 1 ? 'food' : 'foods'}`}
+            {`${category} · ${formatFoodCount(foods.length)}`}
           </Text>
           {outOfStockNames.length > 0 && (
             <Text variant="caption" color="onNotice">
