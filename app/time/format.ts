@@ -10,6 +10,8 @@ const TIME_FORMATTER = createFormatter({ hour: 'numeric', minute: '2-digit' });
 const WEEKDAY_FORMATTER = createFormatter({ weekday: 'long' });
 const DAY_FORMATTER = createFormatter({ weekday: 'long', month: 'long', day: 'numeric' });
 const DATE_FORMATTER = createFormatter({ year: 'numeric', month: 'long', day: 'numeric' });
+const SHORT_DATE_FORMATTER = createFormatter({ month: 'short', day: 'numeric' });
+const MEDIUM_DATE_FORMATTER = createFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
 
 /** Returns the time of day at utcOffsetMinutes, such as "5:39 PM". */
 export function formatTime(timestamp: number, utcOffsetMinutes: number): string {
@@ -29,4 +31,14 @@ export function formatDay(date: string): string {
 /** Formats a calendar date as "January 12, 2027". */
 export function formatDate(date: string): string {
   return DATE_FORMATTER.format(Date.parse(date));
+}
+
+/** Formats a calendar date as "Jan 12, 2027". */
+export function formatMediumDate(date: string): string {
+  return MEDIUM_DATE_FORMATTER.format(Date.parse(date));
+}
+
+/** Formats a calendar date as "Jan 12". */
+export function formatShortDate(date: string): string {
+  return SHORT_DATE_FORMATTER.format(Date.parse(date));
 }

@@ -31,7 +31,7 @@ export function seedKitchen({ store, services }: ParentClient, setup: FamilySetu
   });
 }
 
-function listKitchenFoods({ foods = [], savedMenus = [], sentMenu }: FamilySetup): Food[] {
+export function listKitchenFoods({ foods = [], savedMenus = [], sentMenu }: FamilySetup): Food[] {
   const listedFoods = foods.map(buildKitchenFood);
   const sections = [...savedMenus, sentMenu].flatMap((menu) => menu?.sections ?? []);
   const unlistedIds = new Set(sections.flatMap((section) => section.foodIds));

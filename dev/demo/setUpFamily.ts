@@ -10,6 +10,7 @@ import type { Runtime } from '../../app/runtime';
 import type { FakeBilling } from '../fakes/fakeBilling';
 import type { FamilySetup } from './FamilySetup';
 import { pairChild, signInParent, type ReadSignInCode } from './headlessSession';
+import { seedJournal } from './seedJournal';
 import { buildMenuContent, seedKitchen } from './seedKitchen';
 import { waitForState } from './waitForState';
 
@@ -38,6 +39,7 @@ export async function setUpFamily(
   const child = stage === 'paired' ? await pairChild(tablet, parent) : null;
   await parent.store.write((transaction) => transaction.setValue(SETUP_STEP, setupStep));
   await seedKitchen(parent, setup);
+  await seedJournal(parent, setup);
   if (setup.subscription) {
     await (parent.services.billing as FakeBilling).setStatus(setup.subscription);
   }

@@ -4,6 +4,7 @@ import {
   getPlateTable,
   JOURNAL_MONTHS,
   loadJournalMonths,
+  putPlates,
   removePlates,
 } from './journalTables';
 import type { Plate, PlateKey } from './plate';
@@ -19,7 +20,7 @@ export async function editPlate(
   await loadJournalMonths(store, [key.mealDate]);
   await store.write((transaction) => {
     const plate = getPlate(transaction, key);
-    if (plate) transaction.setRecord(getPlateTable(key.mealDate), { ...plate, ...getEdit(plate) });
+    if (plate) putPlates(transaction, [{ ...plate, ...getEdit(plate) }]);
   });
 }
 

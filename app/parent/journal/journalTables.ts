@@ -14,6 +14,8 @@ export interface JournalMonth {
   id: string;
   plateCount: number;
   photoIds: string[];
+  /** Increments on every write to the month, so that a screen can observe it without loading it. */
+  revision: number;
 }
 
 /** Marks a deleted Plate, so that a sync of the same attempt does not bring it back. */
@@ -76,6 +78,7 @@ function updateJournalMonths(transaction: Transaction, changedPlates: readonly P
         id: month,
         plateCount: plates.length,
         photoIds: getPhotoIds(foods),
+        revision: (transaction.getRecord(JOURNAL_MONTHS, month)?.revision ?? 0) + 1,
       });
     }
   }

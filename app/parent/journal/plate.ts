@@ -44,3 +44,11 @@ export function isLaterAttempt(attempt: Attempt, other: Attempt): boolean {
   if (attempt.sentAt !== other.sentAt) return attempt.sentAt > other.sentAt;
   return attempt.id > other.id;
 }
+
+/** Orders plates oldest first: by meal date, then by the time of the answer. */
+export function comparePlates(plate: Plate, other: Plate): number {
+  if (plate.menu.mealDate !== other.menu.mealDate) {
+    return plate.menu.mealDate < other.menu.mealDate ? -1 : 1;
+  }
+  return plate.choice.submittedAt - other.choice.submittedAt || (plate.id < other.id ? -1 : 1);
+}

@@ -1,0 +1,41 @@
+import type { Food } from '@child-meal-menu/contracts/food';
+import type { Offer } from '../journal/offers';
+import type { Plate } from '../journal/plate';
+
+/** A Plate with its offers, which every figure reads. */
+export interface Meal {
+  plate: Plate;
+  offers: Offer[];
+  hasChosenFood: boolean;
+}
+
+/** Both are numbers of plates. */
+export interface Counts {
+  offeredCount: number;
+  chosenCount: number;
+}
+
+export interface FoodCounts extends Counts {
+  /** The copy in the latest of the counted plates. */
+  food: Food;
+}
+
+const NAME_COLLATOR = new Intl.Collator();
+
+export function countOffer(counts: Counts, isChosen: boolean): void {
+  counts.offeredCount += 1;
+  if (isChosen) counts.chosenCount += 1;
+}
+
+export function compareFoodNames(food: Food, other: Food): number {
+  return NAME_COLLATOR.compare(food.name, other.name);
+}
+
+/** Orders foods by most chosen, then by most offered, then by name. */
+export function compareFoodCounts(counts: FoodCounts, other: FoodCounts): number {
+  return (
+    other.chosenCount - counts.chosenCount ||
+    other.offeredCount - counts.offeredCount ||
+    compareFoodNames(counts.food, other.food)
+  );
+}
