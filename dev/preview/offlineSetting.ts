@@ -1,10 +1,13 @@
 import type { DeviceName } from '../devProtocol';
 
-/** The setting is in sessionStorage, so that a device stays offline through a restart. */
-export function readOfflineSetting(deviceName: DeviceName): boolean {
-  return sessionStorage.getItem(`${deviceName}/isOffline`) === 'true';
+/** store is the fake store behind the phone's billing. */
+type OfflineTarget = DeviceName | 'store';
+
+/** The setting is in sessionStorage, so that target stays offline through a restart. */
+export function readOfflineSetting(target: OfflineTarget): boolean {
+  return sessionStorage.getItem(`${target}/isOffline`) === 'true';
 }
 
-export function writeOfflineSetting(deviceName: DeviceName, isOffline: boolean): void {
-  sessionStorage.setItem(`${deviceName}/isOffline`, String(isOffline));
+export function writeOfflineSetting(target: OfflineTarget, isOffline: boolean): void {
+  sessionStorage.setItem(`${target}/isOffline`, String(isOffline));
 }

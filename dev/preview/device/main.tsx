@@ -31,6 +31,7 @@ startStatusBar(services);
 startPushDelivery(connection, services, getPushToken(deviceName));
 services.network.setOffline(readOfflineSetting(deviceName));
 services.networkStatus.addListener((isConnected) => writeOfflineSetting(deviceName, !isConnected));
+services.billing.setConnection(readOfflineSetting('store') ? 'unreachable' : 'reachable');
 window.services = services;
 window.prepareServices?.(services);
 

@@ -4,6 +4,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import type { DevConnection } from '../devConnection';
 import { resetDevices } from '../deviceStorage';
 import logoUrl from '../favicon.svg';
+import { BillingCard } from './BillingCard';
 import { ClockCard } from './ClockCard';
 import { DeviceControls } from './DeviceControls';
 import { DeviceFrame } from './DeviceFrame';
@@ -45,6 +46,7 @@ export function PreviewPage({ connection }: { connection: DevConnection }): Reac
           ))}
         </section>
         <ClockCard connection={connection} />
+        <BillingCard />
         <InboxCard emails={emails} />
         <PushesCard pushes={pushes} />
       </aside>
