@@ -1,6 +1,11 @@
 import { findLibraryEntry } from '@child-meal-menu/catalog/library';
 import type { Food } from '@child-meal-menu/contracts/food';
-import { getWordStem, splitSearchWords } from './searchWords';
+import {
+  createIndexText,
+  createSearchTerms,
+  includesTerms,
+  includesWholeWords,
+} from './searchTerms';
 import { getFoodTags, TAG_GROUPS, type Tag } from './tagGroups';
 
 export interface FoodQuery {
@@ -8,22 +13,12 @@ export interface FoodQuery {
   tags: readonly Tag[];
 }
 
-/** Each text holds normalized words and their stems, with a space on both sides of each. */
+/** Both texts come from createIndexText. */
 interface IndexEntry {
   nameText: string;
   nameAndSynonymText: string;
   tags: Tag[];
 }
-
-/** The substrings of an indexed text that one query word matches. */
-interface SearchTerm {
-  wholeWord: string;
-  partialWord: string;
-  wordEnding: string;
-}
-
-/** These match only at the start of a word, so that "ice" does not find rice. */
-const SHORT_WORD_PATTERN = /^[a-z]{1,3}$/;
 
 // Foods are immutable, so each is normalized once, for every screen and keystroke.
 const indexEntryCache = new WeakMap<Food, IndexEntry>();
@@ -50,7 +45,7 @@ function filterByTags(foods: readonly Food[], tags: readonly Tag[]): readonly Fo
 }
 
 function rankByText(foods: readonly Food[], text: string): readonly Food[] {
-  const terms = splitSearchWords(text).map(createSearchTerm);
+  const terms = createSearchTerms(text);
   if (terms.length === 0) return foods;
   const wholeWordMatches: Food[] = [];
   const partialMatches: Food[] = [];
@@ -65,25 +60,7 @@ function rankByText(foods: readonly Food[], text: string): readonly Food[] {
   return wholeWordMatches.concat(partialMatches, synonymMatches);
 }
 
-function includesTerms(text: string, terms: SearchTerm[]): boolean {
-  return terms.every((term) => text.includes(term.partialWord) || text.includes(term.wordEnding));
-}
-
-function includesWholeWords(text: string, terms: SearchTerm[]): boolean {
-  return terms.every((term) => text.includes(term.wholeWord));
-}
-
-function createSearchTerm(word: string): SearchTerm {
-  const stem = getWordStem(word);
-  const boundary = SHORT_WORD_PATTERN.test(word) ? ' ' : '';
-  return {
-    wholeWord: ` ${stem} `,
-    partialWord: `${boundary}${word}`,
-    wordEnding: `${boundary}${stem} `,
-  };
-}
-
-function getIndexEntry(food: Food): IndexEntry {
+export function getIndexEntry(food: Food): IndexEntry {
   let entry = indexEntryCache.get(food);
   if (!entry) {
     entry = createIndexEntry(food);
@@ -102,9 +79,4 @@ function createIndexEntry(food: Food): IndexEntry {
     nameAndSynonymText: nameText + createIndexText(synonyms.join(' ')),
     tags: getFoodTags(food),
   };
-}
-
-function createIndexText(text: string): string {
-  const words = splitSearchWords(text);
-  return ` ${[...new Set([...words, ...words.map(getWordStem)])].join(' ')} `;
 }

@@ -1,6 +1,6 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import type { ParentClient } from '../parentClient';
-import { ENTITLEMENT, getAccess } from '../subscription/access';
+import { readAccess } from '../subscription/access';
 import { KITCHEN_ITEMS } from './kitchenItems';
 
 /** Adds all of foods, or none if they do not fit the tier. Foods already in the kitchen are unchanged. */
@@ -12,7 +12,7 @@ export function addKitchenFoods(
   return store.write((transaction) => {
     const newFoods = foods.filter((food) => !transaction.getRecord(KITCHEN_ITEMS, food.id));
     const itemCount = transaction.getRecords(KITCHEN_ITEMS).length + newFoods.length;
-    const { kitchenLimit } = getAccess(transaction.getValue(ENTITLEMENT), now);
+    const { kitchenLimit } = readAccess(transaction, now);
     if (newFoods.length > 0 && itemCount > kitchenLimit) return 'limitReached';
     for (const food of newFoods) {
       transaction.setRecord(KITCHEN_ITEMS, {
