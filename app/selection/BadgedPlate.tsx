@@ -13,7 +13,7 @@ export function BadgedPlate({ icon, width, foods }: Props): ReactElement {
   const { colors } = useTheme();
   const offset = -width * 0.06;
   return (
-    <View>
+    <View style={{ marginTop: -offset }}>
       <DividedPlate width={width} foods={foods} />
       {icon && (
         <View

@@ -8,7 +8,7 @@ import { LINE_HEIGHT_RATIO } from './textFit';
 import { Tray, Well } from './Tray';
 import { useChildMetrics } from './useChildMetrics';
 import { useSafeAreaSize } from './useSafeAreaSize';
-import { useTileLayout } from './useTileLayout';
+import { useTileLayout, type TileLayout } from './useTileLayout';
 
 const MAX_WELL_WIDTH = 260;
 /** With more foods than this the rims are thinner, to leave the space to the pictures. */
@@ -16,7 +16,7 @@ const MAX_WIDE_RIM_FOOD_COUNT = 8;
 
 /** One or more chosen foods on a plate. It leaves room on a MessageScreen for a title and an icon. */
 export function ChoiceSummary({ foods }: { foods: Food[] }): ReactElement {
-  const { margin, gap, iconSize, fontSizes } = useChildMetrics();
+  const { margin, gap, radius, iconSize, fontSizes } = useChildMetrics();
   const screen = useSafeAreaSize();
   const reservedHeight = 2 * iconSize + fontSizes.title * LINE_HEIGHT_RATIO + 5 * margin;
   const rimWidth = foods.length > MAX_WIDE_RIM_FOOD_COUNT ? gap / 2 : gap;
@@ -25,26 +25,31 @@ export function ChoiceSummary({ foods }: { foods: Food[] }): ReactElement {
     height: screen.height - reservedHeight - 2 * gap,
   };
   const grid = getGridLayout(foods.length, area, rimWidth, MAX_WELL_WIDTH);
-  const { tile, padding, radius, picture, name } = useTileLayout(foods, grid.tile);
+  const getTileLayout = useTileLayout(foods, grid.tile);
   return (
-    <Tray style={{ padding: gap, borderRadius: radius + gap }}>
+    <Tray style={{ padding: gap, borderRadius: radius + rimWidth }}>
       <Grid
         items={foods}
         columnCount={grid.columnCount}
         gap={rimWidth}
-        renderItem={(food) => (
-          <Well key={food.id} style={[tile, { gap: padding, borderRadius: radius }]}>
-            <FoodPicture
-              food={food}
-              size={picture.width}
-              height={picture.height}
-              radius={radius - padding}
-              shape="plain"
-            />
-            <FittedText text={food.name} {...name} />
-          </Well>
-        )}
+        renderItem={(food) => <FoodWell key={food.id} food={food} layout={getTileLayout(food)} />}
       />
     </Tray>
+  );
+}
+
+function FoodWell({ food, layout }: { food: Food; layout: TileLayout }): ReactElement {
+  const { tile, padding, radius, picture, name } = layout;
+  return (
+    <Well style={[tile, { gap: padding, borderRadius: radius }]}>
+      <FoodPicture
+        food={food}
+        size={picture.width}
+        height={picture.height}
+        radius={radius - padding}
+        shape="plain"
+      />
+      <FittedText text={food.name} {...name} />
+    </Well>
   );
 }

@@ -36,13 +36,13 @@ function Page({
   onHoldChange,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { margin, gap } = useChildMetrics();
+  const { margin, gap, radius } = useChildMetrics();
   const grid = getGridLayout(
     section.foods.length,
     { width: width - 2 * margin, height: height - gap - margin },
     gap,
   );
-  const tileLayout = useTileLayout(section.foods, grid.tile);
+  const getTileLayout = useTileLayout(section.foods, grid.tile);
   const [isOutlined, setIsOutlined] = useTimedFlag(OUTLINE_DURATION_MS);
 
   function toggleTile(food: Food): ToggleStatus {
@@ -58,7 +58,7 @@ function Page({
   const outline = {
     inset: -outlineOffset,
     borderWidth: gap / 4,
-    borderRadius: tileLayout.radius + outlineOffset,
+    borderRadius: radius + outlineOffset,
     borderColor: colors.chartBar,
   };
   return (
@@ -76,7 +76,7 @@ function Page({
             <MenuTile
               key={food.id}
               food={food}
-              layout={tileLayout}
+              layout={getTileLayout(food)}
               isSelected={selectedFoodIds.includes(food.id)}
               isUnavailable={unavailableFoodIds.includes(food.id)}
               isShakeEnabled={!isMotionReduced}

@@ -10,14 +10,15 @@ import { LINE_HEIGHT_RATIO } from './textFit';
 import { Well } from './Tray';
 
 const MIN_FONT_SIZE = 12;
-/** A well narrower than this many em is collapsed, and shows its slots without the name. */
-const MIN_NAMED_WIDTH_EM = 4;
+/** A well that cannot fit one row of slots this wide drops its name, to make room for more rows. */
+const MIN_NAMED_SLOT_EM = 2;
 
 interface Props extends Size {
   name: string;
   /** The picks, in the order in which they were made. */
   foods: Food[];
   slotCount: number;
+  maxSlotSize: number;
   isCurrent: boolean;
   radius: number;
 }
@@ -26,6 +27,7 @@ export function SectionWell({
   name,
   foods,
   slotCount,
+  maxSlotSize,
   isCurrent,
   width,
   height,
@@ -35,9 +37,10 @@ export function SectionWell({
   const padding = Math.round(Math.min(width, height) / 11);
   const gap = Math.round(padding / 2);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(height / 6));
-  const labelHeight = width >= fontSize * MIN_NAMED_WIDTH_EM ? fontSize * LINE_HEIGHT_RATIO : 0;
+  const isNamed = width >= fontSize * MIN_NAMED_SLOT_EM * (slotCount + 1);
+  const labelHeight = isNamed ? fontSize * LINE_HEIGHT_RATIO : 0;
   const slotArea = { width: width - 2 * padding, height: height - 2 * padding - labelHeight };
-  const slotSize = getSlotSize(slotCount, slotArea, gap);
+  const slotSize = Math.min(Math.floor(maxSlotSize), getSlotSize(slotCount, slotArea, gap));
   const emptySlot = {
     width: slotSize,
     height: slotSize,

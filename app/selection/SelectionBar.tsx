@@ -2,13 +2,13 @@ import { getSelectedFoodIds, type Menu, type Selections } from '@child-meal-menu
 import type { ReactElement } from 'react';
 import { countSlots } from './pickLimit';
 import { SectionWell } from './SectionWell';
-import { getWellWidths } from './selectionBarLayout';
+import { getWellLayout } from './selectionBarLayout';
 import { Tray } from './Tray';
 import { useChildMetrics } from './useChildMetrics';
 
 /** A well's preferred width, in well heights: a base plus a share for each slot. */
-const WELL_BASE_RATIO = 0.6;
-const WELL_SLOT_RATIO = 0.62;
+const WELL_BASE_RATIO = 0.55;
+const WELL_SLOT_RATIO = 0.66;
 
 interface Props {
   menu: Menu;
@@ -30,13 +30,11 @@ export function SelectionBar({
   const rimWidth = Math.max(4, gap * 0.4);
   const wellHeight = height - 2 * rimWidth;
   const slotCounts = menu.sections.map((section) => countSlots(section, menu.unavailableFoodIds));
-  const wellWidths = getWellWidths(
-    slotCounts.map(
-      (slotCount) => wellHeight * (WELL_BASE_RATIO + WELL_SLOT_RATIO * Math.max(1, slotCount)),
-    ),
-    sectionIndex,
-    maxWidth - rimWidth * (menu.sections.length + 1),
+  const preferredWidths = slotCounts.map(
+    (slotCount) => wellHeight * (WELL_BASE_RATIO + WELL_SLOT_RATIO * Math.max(1, slotCount)),
   );
+  const availableWidth = maxWidth - rimWidth * (menu.sections.length + 1);
+  const { wellWidths, scale } = getWellLayout(preferredWidths, sectionIndex, availableWidth);
   return (
     <Tray
       style={{
@@ -58,6 +56,7 @@ export function SelectionBar({
           isCurrent={index === sectionIndex}
           width={wellWidths[index] ?? 0}
           height={wellHeight}
+          maxSlotSize={wellHeight * WELL_SLOT_RATIO * scale}
           radius={radius - rimWidth}
         />
       ))}

@@ -1,10 +1,8 @@
 import type { Size } from '../ui/useLayoutSize';
 
-const MAX_TILE_ASPECT_RATIO = 1.2;
-/** The share of a tile's height that is left for the picture above the name. */
-const PICTURE_HEIGHT_RATIO = 0.84;
-/** Below this width a name is unreadable, so the grid scrolls instead. Only a phone gets there. */
-const MIN_TILE_WIDTH = 88;
+const MAX_TILE_ASPECT_RATIO = 1.25;
+/** Below this size a name is unreadable, so the grid scrolls instead. Only a phone gets there. */
+const MIN_TILE_SIZE = 88;
 
 interface GridLayout {
   columnCount: number;
@@ -29,7 +27,7 @@ export function listGridOptions(
   });
 }
 
-/** Returns the grid in which itemCount tiles show the largest pictures within area. */
+/** Returns the grid in which itemCount tiles are largest within area. */
 export function getGridLayout(
   itemCount: number,
   area: Size,
@@ -41,12 +39,12 @@ export function getGridLayout(
     return createLayout(cell.columnCount, width, cell.height);
   });
   const largest = options.reduce((best, option) =>
-    getPictureSize(option) > getPictureSize(best) ? option : best,
+    getTileArea(option) > getTileArea(best) ? option : best,
   );
-  if (getPictureSize(largest) >= MIN_TILE_WIDTH) {
+  if (Math.min(largest.tile.width, largest.tile.height) >= MIN_TILE_SIZE) {
     return largest;
   }
-  const columnCount = Math.max(1, Math.floor((area.width + gap) / (MIN_TILE_WIDTH + gap)));
+  const columnCount = Math.max(1, Math.floor((area.width + gap) / (MIN_TILE_SIZE + gap)));
   const tileWidth = divideLength(area.width, columnCount, gap);
   return {
     ...createLayout(Math.min(columnCount, itemCount), tileWidth, Infinity),
@@ -60,8 +58,8 @@ function createLayout(columnCount: number, tileWidth: number, maxTileHeight: num
   return { columnCount, tile: { width, height }, isScrollable: false };
 }
 
-function getPictureSize({ tile }: GridLayout): number {
-  return Math.min(tile.width, tile.height * PICTURE_HEIGHT_RATIO);
+function getTileArea({ tile }: GridLayout): number {
+  return tile.width * tile.height;
 }
 
 function divideLength(length: number, partCount: number, gap: number): number {

@@ -2,29 +2,30 @@ import type { Size } from '../ui/useLayoutSize';
 import { listGridOptions } from './gridLayout';
 
 /** Wells shrink together down to this scale. Below it, all but the current one collapse. */
-const MIN_UNIFORM_SCALE = 0.7;
+const MIN_UNIFORM_SCALE = 0.6;
 /** The most of the bar that the current well takes from the collapsed ones. */
 const MAX_CURRENT_WELL_SHARE = 0.5;
 
-/** Fits wells of preferredWidths into availableWidth. */
-export function getWellWidths(
+/** Fits wells of preferredWidths into availableWidth. The slots shrink by scale. */
+export function getWellLayout(
   preferredWidths: number[],
   currentIndex: number,
   availableWidth: number,
-): number[] {
+): { wellWidths: number[]; scale: number } {
   const totalWidth = preferredWidths.reduce((sum, width) => sum + width, 0);
   const scale = Math.min(1, availableWidth / totalWidth);
   if (scale >= MIN_UNIFORM_SCALE || preferredWidths.length <= 2) {
-    return preferredWidths.map((width) => Math.floor(width * scale));
+    return { wellWidths: preferredWidths.map((width) => Math.floor(width * scale)), scale };
   }
   const currentWidth = Math.min(
     preferredWidths[currentIndex] ?? 0,
     availableWidth * MAX_CURRENT_WELL_SHARE,
   );
   const collapsedWidth = (availableWidth - currentWidth) / (preferredWidths.length - 1);
-  return preferredWidths.map((width, index) =>
+  const wellWidths = preferredWidths.map((width, index) =>
     Math.floor(index === currentIndex ? currentWidth : Math.min(width, collapsedWidth)),
   );
+  return { wellWidths, scale: 1 };
 }
 
 /** Returns the largest diameter at which slotCount circles fit area. */

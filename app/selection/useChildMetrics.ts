@@ -29,7 +29,7 @@ const PHONE: Sizes = {
   radius: 20,
   button: { width: 68, height: 62 },
   iconSize: 26,
-  fontSizes: { title: 28, heading: 24, name: 18, body: 16, label: 14 },
+  fontSizes: { title: 26, heading: 24, name: 18, body: 16, label: 14 },
 };
 
 export interface ChildMetrics extends Sizes {

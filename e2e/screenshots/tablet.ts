@@ -7,7 +7,7 @@ import {
   buildLibrarySection,
   connectParent,
   getButton,
-  getTile,
+  tapTile,
   typeFamilyCode,
 } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
@@ -88,9 +88,9 @@ test('choosing', async ({ openDevice, advanceClock }) => {
   const tablet = await openDevice('tablet', { sentMenu: DINNER });
   await captureTablet(tablet, 'menu-3-foods', 'You can choose 1');
 
-  await getTile(tablet, 'Chicken nuggets').tap();
+  await tapTile(tablet, 'Chicken nuggets');
   await getButton(tablet, 'Next').tap();
-  await getTile(tablet, 'Apple slices').tap();
+  await tapTile(tablet, 'Apple slices');
   await captureTablet(tablet, 'menu-with-picks', 'You can choose up to 2');
 
   await tablet.setOffline(true);
@@ -151,11 +151,11 @@ test('a food that ran out, a photo and initials', async ({ openDevice, server })
     sections: [section, buildLibrarySection('Drink', 1, ['milk'])],
     unavailableFoodIds: ['chicken-nuggets'],
   });
-  await getTile(tablet, 'Grandma’s soup').tap();
+  await tapTile(tablet, 'Grandma’s soup');
   await captureTablet(tablet, 'menu-ran-out', 'No more today');
 
   await freezeClock(tablet);
-  await getTile(tablet, 'Our pancakes').tap();
+  await tapTile(tablet, 'Our pancakes');
   await captureTablet(tablet, 'menu-full-reduce-motion', 'No more today');
 });
 
