@@ -7,7 +7,7 @@ import {
   putPlates,
   removePlates,
 } from './journalTables';
-import type { Plate, PlateKey } from './plate';
+import type { ConsumptionStatus, Plate, PlateKey } from './plate';
 
 type PlateEdit = Partial<Pick<Plate, 'note' | 'preparedFoodIds' | 'consumptionStatuses'>>;
 
@@ -21,6 +21,22 @@ export async function editPlate(
   await store.write((transaction) => {
     const plate = getPlate(transaction, key);
     if (plate) putPlates(transaction, [{ ...plate, ...getEdit(plate) }]);
+  });
+}
+
+/** Sets the status of foodId, or clears it if it is already status. */
+export function toggleConsumptionStatus(
+  store: Store,
+  key: PlateKey,
+  foodId: string,
+  status: ConsumptionStatus,
+): Promise<void> {
+  return editPlate(store, key, (plate) => {
+    const { [foodId]: previousStatus, ...otherStatuses } = plate.consumptionStatuses;
+    return {
+      consumptionStatuses:
+        previousStatus === status ? otherStatuses : { ...otherStatuses, [foodId]: status },
+    };
   });
 }
 

@@ -9,6 +9,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useValue } from '../../storage/hooks';
 import { useTheme } from '../../ui/theme';
+import { PlateDetailScreen } from '../history/PlateDetailScreen';
 import { FoodFormScreen } from '../kitchen/FoodFormScreen';
 import { LibraryScreen } from '../kitchen/LibraryScreen';
 import { SetupPairingScreen } from '../onboarding/SetupPairingScreen';
@@ -53,6 +54,7 @@ export function ParentNavigator(): ReactElement {
         {setupStep === 'complete' && <Stack.Screen name="Tabs" component={TabNavigator} />}
         <Stack.Screen name="MenuBuilder" component={MenuBuilderScreen} />
         <Stack.Screen name="MenuPreview" component={MenuPreviewScreen} />
+        <Stack.Screen name="PlateDetail" component={PlateDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PairTablet" component={PairTabletScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />

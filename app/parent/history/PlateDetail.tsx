@@ -1,0 +1,90 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { Keyboard, View, type ScrollView } from 'react-native';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { IconButton } from '../../ui/IconButton';
+import { NavigationHeader } from '../../ui/NavigationHeader';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/useAction';
+import { useBanner } from '../../ui/useBanner';
+import { deletePlate } from '../journal/editPlates';
+import { getOffers } from '../journal/offers';
+import { getPlateKey, type Plate } from '../journal/plate';
+import { useToday } from '../journal/useToday';
+import { useParentNavigation } from '../navigation/routes';
+import { useDiscardGuard } from '../navigation/useDiscardGuard';
+import { useParentClient } from '../ParentClientContext';
+import { formatDayHeading, formatPlateTime, getMealName, NOTHING_CHOSEN_TEXT } from './historyText';
+import { NoteField } from './NoteField';
+import { PlateSection } from './PlateSection';
+import { usePlateNote } from './usePlateNote';
+
+export function PlateDetail({ plate }: { plate: Plate }): ReactElement {
+  const { menu } = plate;
+  const { store } = useParentClient();
+  const navigation = useParentNavigation();
+  const today = useToday();
+  const showBanner = useBanner();
+  const note = usePlateNote(plate);
+  const guard = useDiscardGuard(note.error !== null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const mealName = getMealName(plate);
+  const deletion = useAction(async () => {
+    await deletePlate(store, getPlateKey(plate));
+    setIsDeleteOpen(false);
+    guard.leaveScreen();
+    showBanner({ message: 'Plate deleted' });
+  }, 'Couldn’t delete this plate. Please try again.');
+
+  // The note is the screen's only field, and comes last.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const header = (
+    <NavigationHeader
+      title={mealName}
+      onBack={navigation.goBack}
+      trailing={
+        <IconButton icon={Trash} label="Delete plate" onPress={() => setIsDeleteOpen(true)} />
+      }
+    />
+  );
+  return (
+    <Screen header={header} scrollRef={scrollRef}>
+      <View>
+        <Text role="heading" variant="heading">
+          {formatDayHeading(menu.mealDate, today)}
+        </Text>
+        <Text color="textSecondary">
+          {formatPlateTime(plate)}
+          {menu.title !== mealName && ` · ${menu.title}`}
+        </Text>
+      </View>
+      {!getOffers(plate).some((offer) => offer.isChosen) && (
+        <Notice tone="neutral" message={NOTHING_CHOSEN_TEXT} />
+      )}
+      {menu.sections.map((section) => (
+        <PlateSection key={section.id} plate={plate} section={section} />
+      ))}
+      <NoteField note={note} />
+      <ConfirmSheet
+        isOpen={isDeleteOpen}
+        title="Delete this plate?"
+        message="It will be removed from History, Insights and new Snapshots, with its note. This can’t be undone."
+        confirmLabel="Delete"
+        isDestructive
+        isBusy={deletion.isBusy}
+        onConfirm={deletion.run}
+        onClose={() => setIsDeleteOpen(false)}
+      />
+      {guard.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+
+export function JournalError({ onRetry }: { onRetry(): void }): ReactElement {
+  return (
+    <EmptyState
+      icon={RotateCw}
+      title="Couldn’t open your plates"
+      message="They are still on this phone. Nothing was changed."
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}
