@@ -7,6 +7,7 @@ import { readOfflineSetting, writeOfflineSetting } from '../offlineSetting';
 import { getPushToken } from '../pushTokens';
 import { createBrowserServices } from './browserServices';
 import { startPushDelivery } from './pushDelivery';
+import { suppressRetargetedClicks } from './retargetedClicks';
 import { startStatusBar } from './statusBar';
 
 const deviceName =
@@ -27,6 +28,7 @@ const [{ App }, { initializeDevices }] = await Promise.all([
 await initializeDevicesOnce(() => initializeDevices(connection));
 
 const services = await createBrowserServices(deviceName, connection.clock);
+suppressRetargetedClicks();
 startStatusBar(services);
 startPushDelivery(connection, services, getPushToken(deviceName));
 services.network.setOffline(readOfflineSetting(deviceName));
