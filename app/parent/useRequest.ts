@@ -3,9 +3,7 @@ import { useServices } from '../services/ServicesContext';
 import { NetworkError } from '../sync/errors';
 
 type RequestState<Result> =
-  | { status: 'loading' }
-  | { status: 'failed' }
-  | { status: 'loaded'; result: Result };
+  { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; result: Result };
 
 /**
  * Loads data that is never stored. Calls sendRequest on mount, on reload, and when the network

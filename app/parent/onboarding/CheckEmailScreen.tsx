@@ -65,7 +65,7 @@ export function CheckEmailScreen({ installation, email, link }: Props): ReactEle
 
   /** Accepts a pasted link too, and submits a code as soon as it is complete. */
   function updateCodeText(text: string): void {
-    const code = parseSignInLink(text.trim(), installation.services.transport.serverUrl) ?? text;
+    const code = parseSignInLink(text.trim()) ?? text;
     setCodeText(code);
     clearError();
     if (normalizeCode(code).length === SIGN_IN_CODE_LENGTH) submitCode(code, 'typed');
@@ -74,9 +74,9 @@ export function CheckEmailScreen({ installation, email, link }: Props): ReactEle
   return (
     <Screen header={<NavigationHeader onBack={changeEmail.run} />}>
       <Introduction
-        illustration={<EnvelopeIllustration width={height / 5} />}
+        illustration={<EnvelopeIllustration width={height / 5.5} />}
         title="Check your email"
-        message={`Open the link that we sent to ${email}, or type the code from that email. Both work for 15 minutes.`}
+        message={`Open the link that we sent to ${email}, or type the code.`}
       />
       <TextField
         label="Sign-in code"

@@ -20,7 +20,7 @@ import { useSignInLinkHandler, type SignInLink } from './useSignInLink';
 const MIN_TABLET_SIDE = 600;
 const MIN_PLATE_WIDTH = 96;
 const MAX_PLATE_WIDTH = 320;
-/** The plate is as wide as the window is taller than this, which keeps both actions in view. */
+/** The height of everything but the plate, which shrinks to keep both actions in view. */
 const RESERVED_HEIGHT = 520;
 const PLATE_FOODS = ['chicken-nuggets', 'strawberries', 'crackers'].map(getLibraryFood);
 
@@ -48,10 +48,11 @@ interface Props extends EmailFormProps {
 export function WelcomeScreen({ signOutReason, link, ...formProps }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const isKeyboardOpen = useIsKeyboardOpen();
-  const [noticeName, setNoticeName] = useState<keyof typeof NOTICES | undefined>(signOutReason);
+  const [hasUnrequestedLink, setHasUnrequestedLink] = useState(false);
   const join = useAction(() => startJoining(formProps.installation));
-  useSignInLinkHandler(link, () => setNoticeName('unrequestedLink'));
+  useSignInLinkHandler(link, () => setHasUnrequestedLink(true));
 
+  const noticeName = hasUnrequestedLink ? 'unrequestedLink' : signOutReason;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const fittedWidth = Math.min(height - RESERVED_HEIGHT, width * 0.82, MAX_PLATE_WIDTH);
   const plateWidth = Math.max(noticeName ? fittedWidth / 2 : fittedWidth, MIN_PLATE_WIDTH);

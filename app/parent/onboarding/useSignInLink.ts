@@ -12,20 +12,20 @@ export interface SignInLink {
  * false. Call it above the session's screens: getInitialUrl repeats its URL after a sign-out.
  */
 export function useSignInLink(isAccepted: boolean): SignInLink | null {
-  const { links, logger, transport } = useServices();
+  const { links, logger } = useServices();
   const [link, setLink] = useState<SignInLink | null>(null);
   if (link && !isAccepted) setLink(null);
 
   useEffect(() => {
     function receiveUrl(url: string | null): void {
-      const code = url && parseSignInLink(url, transport.serverUrl);
+      const code = url && parseSignInLink(url);
       if (code) setLink({ code, markHandled: () => setLink(null) });
     }
     links
       .getInitialUrl()
       .then(receiveUrl, (error: unknown) => logger.logError('getInitialUrl failed', error));
     return links.addUrlListener(receiveUrl);
-  }, [links, logger, transport]);
+  }, [links, logger]);
 
   return link;
 }

@@ -39,7 +39,7 @@ export function ChildSection(): ReactElement {
       <SwitchRow
         icon={Volume2}
         title="Read aloud"
-        subtitle="Says a food’s name when it is chosen"
+        subtitle="The tablet says food names"
         isOn={getFamily(reader).isSpeechEnabled}
         onChange={setSpeechEnabled.run}
       />

@@ -7,8 +7,8 @@ import { ListRow } from '../../ui/ListRow';
 import { useAction } from '../../ui/useAction';
 
 const STATUS_LABELS: Record<PushPermission, string> = {
-  granted: 'On. You get an alert when choices are ready.',
-  undetermined: 'Off. Tap to get an alert when choices are ready.',
+  granted: 'On, for when choices are ready',
+  undetermined: 'Off. Tap to turn them on.',
   denied: 'Off in this phone’s settings. Choices show when you open the app.',
 };
 

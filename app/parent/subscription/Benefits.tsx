@@ -13,9 +13,9 @@ import { RADII, SPACING, useTheme } from '../../ui/theme';
 /** In a shorter window, the pictures would push the plans out of view. */
 const MIN_HEIGHT_FOR_PICTURES = 740;
 const PICTURES = [
-  { food: getLibraryFood('pancakes'), size: 84, rotate: '-9deg', zIndex: 0 },
-  { food: getLibraryFood('strawberries'), size: 96, rotate: '0deg', zIndex: 1 },
-  { food: getLibraryFood('mac-and-cheese'), size: 84, rotate: '9deg', zIndex: 0 },
+  { food: getLibraryFood('pancakes'), size: 76, rotate: '-9deg', zIndex: 0 },
+  { food: getLibraryFood('strawberries'), size: 88, rotate: '0deg', zIndex: 1 },
+  { food: getLibraryFood('mac-and-cheese'), size: 76, rotate: '9deg', zIndex: 0 },
 ];
 const BENEFITS = [
   { icon: Refrigerator, label: 'As many kitchen foods as you like' },
@@ -50,8 +50,8 @@ export function Benefits({ title }: { title: string }): ReactElement {
       <View style={styles.list}>
         {BENEFITS.map(({ icon, label }) => (
           <View key={label} style={styles.benefit}>
-            <IconTile icon={icon} size={hasPictures ? 34 : 24} />
-            <Text>{label}</Text>
+            <IconTile icon={icon} size={hasPictures ? 30 : 24} />
+            <Text variant={hasPictures ? 'body' : 'tileLabel'}>{label}</Text>
           </View>
         ))}
       </View>

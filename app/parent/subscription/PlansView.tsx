@@ -18,7 +18,7 @@ import { LegalLinks } from './LegalLinks';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PlanOption } from './PlanOption';
 import { getStoreName } from './storeName';
-import { describeCancellation, describeCharge } from './subscriptionText';
+import { describeRenewalTerms } from './subscriptionText';
 import { useCheckout } from './useCheckout';
 
 export function PlansView({ onClose }: { onClose(): void }): ReactElement {
@@ -41,7 +41,8 @@ export function PlansView({ onClose }: { onClose(): void }): ReactElement {
     />
   );
   const outcomeNotice = outcome && <OutcomeNotice outcome={outcome} />;
-  const footer = selectedOffer && (
+  const isAwaitingStore = outcome === 'pending' || outcome === 'unconfirmed';
+  const footer = selectedOffer && !isAwaitingStore && (
     <>
       {outcomeNotice}
       <Button
@@ -59,7 +60,7 @@ export function PlansView({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Screen
       header={<NavigationHeader onClose={onClose} trailing={restoreButton} />}
-      footer={footer ?? outcomeNotice}
+      footer={footer || outcomeNotice}
     >
       <Benefits title="See the whole picture" />
       {request.status === 'loading' && <LoadingState message="Getting the prices…" />}
@@ -86,7 +87,7 @@ export function PlansView({ onClose }: { onClose(): void }): ReactElement {
             ))}
           </View>
           <Text variant="caption" color="textSecondary" align="center">
-            {`${describeCharge(selectedOffer)} ${describeCancellation(selectedOffer, storeName)}`}
+            {describeRenewalTerms(selectedOffer, storeName)}
           </Text>
         </>
       )}

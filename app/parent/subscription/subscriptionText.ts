@@ -34,14 +34,8 @@ export function describeSubscription(entitlement: Entitlement, tier: Tier): Subs
   }
 }
 
-/** Returns what the parent will be charged, and when. */
-export function describeCharge({ plan, displayPrice, trialDayCount }: PlanOffer): string {
-  const price = `${displayPrice} a ${PLAN_LABELS[plan].period}`;
-  const charge = trialDayCount === null ? price : `${trialDayCount} days free, then ${price}`;
-  return `${charge}. Renews until you cancel.`;
-}
-
-export function describeCancellation({ trialDayCount }: PlanOffer, storeName: string): string {
-  const deadline = trialDayCount === null ? 'it renews' : 'the trial ends or the plan renews';
-  return `One subscription covers phone and tablet. To avoid a charge, cancel in ${storeName} at least 24 hours before ${deadline}.`;
+export function describeRenewalTerms(offer: PlanOffer, storeName: string): string {
+  const price = `${offer.displayPrice} a ${PLAN_LABELS[offer.plan].period}`;
+  const deadline = offer.trialDayCount === null ? 'it renews' : 'the trial ends';
+  return `Covers phone and tablet. Renews at ${price} until you cancel in ${storeName}. To avoid a charge, cancel at least 24 hours before ${deadline}.`;
 }
