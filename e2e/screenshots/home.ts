@@ -108,6 +108,8 @@ test('longest text', async ({ openDevice }) => {
 
   await phone.setTextSizePercent(200);
   await captureScreen(phone, 'large-text');
+  await getPrepareCheckboxes(phone).last().scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'large-text-choices');
   await getButton(phone, 'Send Mornings').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'large-text-end');
 });

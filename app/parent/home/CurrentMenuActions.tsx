@@ -1,7 +1,6 @@
 import type { Menu } from '@child-meal-menu/contracts/menu';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -46,7 +45,6 @@ export function CurrentMenuActions({ menu, status, sender }: Props): ReactElemen
       <ButtonRow>
         <Button
           label="Take back"
-          icon={Undo2}
           variant="secondary"
           isCompact
           onPress={status === 'opened' ? () => setIsConfirming(true) : cancelAction.run}

@@ -56,9 +56,7 @@ export function CurrentMenuCard({ menu, status, sender }: Props): ReactElement {
           message="This menu waited more than 2 hours for a connection. It goes only if you still want it."
         />
       )}
-      {status === 'noTablet' && (
-        <NoTabletNotice message="This menu will arrive when you pair one." />
-      )}
+      {status === 'noTablet' && <NoTabletNotice message="The menu arrives once you pair." />}
       <CurrentMenuActions menu={menu} status={status} sender={sender} />
     </MealCard>
   );

@@ -10,6 +10,7 @@ import { formatDay } from '../../time/format';
 import { useRenderAt } from '../../time/useRenderAt';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { TabHeader } from '../../ui/TabHeader';
 import { SPACING } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -76,6 +77,7 @@ export function HomeScreen(): ReactElement {
         {latestPlate && (
           <PlateCard key={latestPlate.id} kind="latest" plate={latestPlate} sender={sender} />
         )}
+        {view.unpreparedPlates.length > 0 && <SectionHeading title="Still to prepare" isSubtle />}
         {view.unpreparedPlates.map((plate) => (
           <PlateCard key={plate.id} kind="unprepared" plate={plate} sender={sender} />
         ))}
@@ -86,8 +88,8 @@ export function HomeScreen(): ReactElement {
         {status !== 'noTablet' && (
           <NoTabletNotice message="Menus can also be chosen on this phone." />
         )}
-        <SendAgainSection sender={sender} hasNewMenuButton={status !== 'idle'} />
         <TrialBanner />
+        <SendAgainSection sender={sender} hasNewMenuButton={status !== 'idle'} />
       </View>
       {sender.confirmationSheet}
     </Screen>

@@ -1,21 +1,26 @@
 import type { Menu } from '@child-meal-menu/contracts/menu';
+import { countCodePoints } from '@child-meal-menu/contracts/text';
 import { addDays, getLocalDate, getUtcOffsetMinutes } from '../../time/calendarDate';
 import { formatTime, formatWeekday } from '../../time/format';
 import type { RejectedOperation } from '../sync/parentOutbox';
 import type { HomeStatus } from './homeView';
 
+/** A longer nickname in the headline would push the choices off a small screen. */
+const MAX_HEADLINE_NICKNAME_LENGTH = 12;
+
 export function getHeadline(status: HomeStatus, childNickname: string): string {
+  const isNamed = countCodePoints(childNickname) <= MAX_HEADLINE_NICKNAME_LENGTH;
   const headlines: Record<HomeStatus, string> = {
-    idle: 'What’s on the menu?',
-    draft: 'Your draft is waiting',
+    idle: 'No menu yet',
+    draft: 'Your draft',
     sending: 'Sending…',
     offline: 'Not sent yet',
-    stale: 'Still send this menu?',
-    noTablet: 'Waiting for a tablet',
-    sent: `Sent to ${childNickname}`,
-    opened: `${childNickname} is choosing`,
-    done: `${childNickname} has chosen`,
-    nothingChosen: `${childNickname} said not now`,
+    stale: 'Still send it?',
+    noTablet: 'No tablet yet',
+    sent: isNamed ? `Sent to ${childNickname}` : 'Menu sent',
+    opened: isNamed ? `${childNickname} is choosing` : 'Choosing now',
+    done: isNamed ? `${childNickname} has chosen` : 'Choices are ready',
+    nothingChosen: isNamed ? `${childNickname} said not now` : 'Not now',
   };
   return headlines[status];
 }

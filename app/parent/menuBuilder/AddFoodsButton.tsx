@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: RADII.control,
   },
-  wide: { width: '100%', minHeight: 72 },
+  wide: { width: '100%', minHeight: 64 },
 });

@@ -1,11 +1,12 @@
-import { MEAL_SLOTS } from '@child-meal-menu/contracts/menu';
-import type { ReactElement } from 'react';
+import { MEAL_SLOTS, type MealSlot } from '@child-meal-menu/contracts/menu';
+import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TextField } from '../../ui/TextField';
 import { getMealDate } from '../menus/composeMenu';
+import { moveItem } from '../menus/editSections';
 import { findTitleError } from '../menus/menuDraft';
 import { SLOT_LABELS } from '../menus/slotLabels';
 import type { DraftEditor } from './useDraftEditor';
@@ -15,9 +16,13 @@ const MEAL_DAY_OPTIONS = [
   { value: 'tomorrow', label: 'For tomorrow' },
 ] as const;
 
+/** The number of chips that fit on the smallest screen without scrolling. */
+const VISIBLE_SLOT_COUNT = 3;
+
 export function MenuFields({ editor }: { editor: DraftEditor }): ReactElement {
   const { clock } = useServices();
   const { draft, content, mealDay, updateDraft } = editor;
+  const [slots] = useState(() => orderSlots(content.slot));
   return (
     <>
       <TextField
@@ -33,7 +38,7 @@ export function MenuFields({ editor }: { editor: DraftEditor }): ReactElement {
         onChangeText={(title) => updateDraft(() => ({ title }))}
       />
       <ChipRow label="Meal" isScrollable>
-        {MEAL_SLOTS.map((slot) => (
+        {slots.map((slot) => (
           <Chip
             key={slot}
             role="radio"
@@ -51,4 +56,10 @@ export function MenuFields({ editor }: { editor: DraftEditor }): ReactElement {
       />
     </>
   );
+}
+
+/** Moves initialSlot to the front if it would otherwise start out of sight. */
+function orderSlots(initialSlot: MealSlot): MealSlot[] {
+  const index = MEAL_SLOTS.indexOf(initialSlot);
+  return moveItem([...MEAL_SLOTS], index, index < VISIBLE_SLOT_COUNT ? index : 0);
 }

@@ -1,11 +1,6 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Eye from 'lucide-react-native/icons/eye';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Notice } from '../../ui/Notice';
@@ -18,16 +13,13 @@ import { saveMenu } from '../menus/savedMenus';
 import { ALL_OUT_MESSAGE, useMenuSender } from '../menus/useMenuSender';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
-import { useFamily } from '../settings/useFamily';
 import { DraftActions } from './DraftActions';
 import { MenuFields } from './MenuFields';
+import { MenuFooter } from './MenuFooter';
 import { SavedMenuShortcuts } from './SavedMenuShortcuts';
 import { SectionList } from './SectionList';
 import type { DraftEditor } from './useDraftEditor';
 import { useExitGuard } from './useExitGuard';
-
-/** A longer nickname would make the fixed footer cover much of a small screen. */
-const MAX_BUTTON_NICKNAME_LENGTH = 7;
 
 interface Props {
   draftId: string;
@@ -41,7 +33,6 @@ export function MenuForm({ draftId, editor, isActive, onAddFoods }: Props): Reac
   const client = useParentClient();
   const navigation = useParentNavigation();
   const showBanner = useBanner();
-  const { childNickname } = useFamily();
   const { draft, content, mealDay, isSaved } = editor;
   const isNew = draftId === NEW_DRAFT_ID;
 
@@ -81,24 +72,13 @@ export function MenuForm({ draftId, editor, isActive, onAddFoods }: Props): Reac
     />
   );
   const footer = (
-    <ButtonRow>
-      <Button
-        label={isSaved ? 'Saved' : 'Save menu'}
-        icon={isSaved ? BookmarkCheck : Bookmark}
-        variant="secondary"
-        isDisabled={isSaved}
-        onPress={() =>
-          runIfValid(() => saveAction.run((templateId) => navigation.setParams({ templateId })))
-        }
-      />
-      <Button
-        label={
-          childNickname.length > MAX_BUTTON_NICKNAME_LENGTH ? 'Send' : `Send to ${childNickname}`
-        }
-        icon={Send}
-        onPress={() => runIfValid(() => sender.sendContent(content, mealDay, draftId))}
-      />
-    </ButtonRow>
+    <MenuFooter
+      isSaved={isSaved}
+      onSave={() =>
+        runIfValid(() => saveAction.run((templateId) => navigation.setParams({ templateId })))
+      }
+      onSend={() => runIfValid(() => sender.sendContent(content, mealDay, draftId))}
+    />
   );
   return (
     <Screen header={header} footer={footer}>

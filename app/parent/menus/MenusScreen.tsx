@@ -30,12 +30,14 @@ export function MenusScreen(): ReactElement {
       </Screen>
     );
   }
-  const newMenuButton = <Button label="New menu" icon={Plus} isCompact onPress={openBuilder} />;
+  const newMenuButton = (
+    <Button label="New menu" icon={Plus} variant="text" isCompact onPress={openBuilder} />
+  );
   return (
     <Screen header={<TabHeader title="Menus" trailing={newMenuButton} />}>
       <MenuList menus={savedMenus} sender={sender} />
       <Text variant="caption" color="textSecondary" align="center">
-        Tap a menu to edit it, send it for tomorrow or choose on this phone.
+        Tap a menu to edit it or see more ways to use it.
       </Text>
       {sender.confirmationSheet}
     </Screen>
