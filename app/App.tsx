@@ -15,9 +15,18 @@ import { ErrorBoundary } from './ui/ErrorBoundary';
 import { RecoveryScreen } from './ui/RecoveryScreen';
 import { useTheme } from './ui/theme';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface Props {
+  services: Services;
+  /** The runtime that background pushes load. Sharing it keeps one writer per database. */
+  sharedRuntime?: Runtime;
+}
+
+export function App({ services, sharedRuntime }: Props): ReactElement {
   const { colors, isDark } = useTheme();
-  const runtime = useMemo(() => createRuntime(services), [services]);
+  const runtime = useMemo(
+    () => sharedRuntime ?? createRuntime(services),
+    [services, sharedRuntime],
+  );
 
   useEffect(() => {
     void runtime.load().then(() => services.lifecycle.hideSplashScreen());
