@@ -1,6 +1,8 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BadgedPlate } from '../selection/BadgedPlate';
 import { ChildText } from '../selection/ChildText';
 import { MessageScreen } from '../selection/MessageScreen';
 import { PictureButton } from '../selection/PictureButton';
@@ -26,15 +28,16 @@ export function CodeEntryView({ installation }: { installation: Installation }):
   const marginTop = metrics.isPhone && !metrics.isLandscape ? MIN_TARGET_SIZE : 0;
   return (
     <MessageScreen announcement={TITLE}>
-      <View style={[styles.centered, { marginTop }]}>
+      <View style={[styles.centered, { marginTop, gap: metrics.gap / 3 }]}>
         <ChildText variant="title">{TITLE}</ChildText>
         <EntryMessage status={status} />
       </View>
       <CodeField code={code} keySize={keypad.keySize} onDelete={deleteCharacter} />
       <View>
-        <Keypad layout={keypad} isDisabled={isUnreachable} onKeyPress={appendCharacter} />
+        <Keypad layout={keypad} isHidden={isUnreachable} onKeyPress={appendCharacter} />
         {isUnreachable && (
-          <View style={[StyleSheet.absoluteFill, styles.centered]}>
+          <View style={[StyleSheet.absoluteFill, styles.centered, { gap: metrics.margin }]}>
+            <BadgedPlate width={keypad.keySize * 2} icon={CloudOff} />
             <PictureButton
               icon={RotateCcw}
               label="Try again"

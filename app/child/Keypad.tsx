@@ -8,18 +8,19 @@ import type { KeypadLayout } from './keypadLayout';
 
 interface Props {
   layout: KeypadLayout;
-  isDisabled: boolean;
+  /** A hidden keypad keeps its space, so that the code above it does not move. */
+  isHidden: boolean;
   onKeyPress: (character: string) => void;
 }
 
 export function Keypad({
   layout: { columnCount, keySize },
-  isDisabled,
+  isHidden,
   onKeyPress,
 }: Props): ReactElement {
   const font = { fontSize: keySize * 0.36, lineHeight: keySize / 2 };
   return (
-    <View style={isDisabled && styles.disabled}>
+    <View aria-hidden={isHidden} style={isHidden && styles.hidden}>
       <Grid
         items={Array.from(CODE_ALPHABET)}
         columnCount={columnCount}
@@ -29,7 +30,7 @@ export function Keypad({
             key={character}
             label={character}
             size={keySize}
-            isDisabled={isDisabled}
+            isDisabled={isHidden}
             onPress={() => onKeyPress(character)}
           >
             <Text variant="heading" allowFontScaling={false} style={font}>
@@ -43,5 +44,5 @@ export function Keypad({
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.25 },
+  hidden: { opacity: 0 },
 });

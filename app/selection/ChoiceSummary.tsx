@@ -24,7 +24,9 @@ export function ChoiceSummary({ foods }: { foods: Food[] }): ReactElement {
     width: screen.width - 2 * margin - 2 * gap,
     height: screen.height - reservedHeight - 2 * gap,
   };
-  const grid = getGridLayout(foods.length, area, rimWidth, MAX_WELL_WIDTH);
+  // At least two wells share a row, or the plate would be a column on a phone.
+  const maxWellWidth = Math.min(MAX_WELL_WIDTH, Math.floor((area.width - rimWidth) / 2));
+  const grid = getGridLayout(foods.length, area, rimWidth, maxWellWidth);
   const getTileLayout = useTileLayout(foods, grid.tile);
   return (
     <Tray style={{ padding: gap, borderRadius: radius + rimWidth }}>

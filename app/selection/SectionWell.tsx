@@ -5,7 +5,8 @@ import { FoodPicture } from '../ui/FoodPicture';
 import { Text } from '../ui/Text';
 import { RADII, useTheme } from '../ui/theme';
 import type { Size } from '../ui/useLayoutSize';
-import { getSlotSize } from './selectionBarLayout';
+import { Grid } from './Grid';
+import { getSlotLayout } from './selectionBarLayout';
 import { LINE_HEIGHT_RATIO } from './textFit';
 import { Well } from './Tray';
 
@@ -40,7 +41,7 @@ export function SectionWell({
   const isNamed = width >= fontSize * MIN_NAMED_SLOT_EM * (slotCount + 1);
   const labelHeight = isNamed ? fontSize * LINE_HEIGHT_RATIO : 0;
   const slotArea = { width: width - 2 * padding, height: height - 2 * padding - labelHeight };
-  const slotSize = Math.min(Math.floor(maxSlotSize), getSlotSize(slotCount, slotArea, gap));
+  const { columnCount, slotSize } = getSlotLayout(slotCount, slotArea, gap, maxSlotSize);
   const emptySlot = {
     width: slotSize,
     height: slotSize,
@@ -60,15 +61,18 @@ export function SectionWell({
       aria-label={`${name}: ${foodNames || 'nothing chosen'}`}
       style={{ width, height, borderRadius: radius }}
     >
-      <View style={[styles.slots, { width: slotArea.width + 1, gap }]}>
-        {Array.from({ length: slotCount }, (_, index) =>
+      <Grid
+        items={[...Array(slotCount).keys()]}
+        columnCount={columnCount}
+        gap={gap}
+        renderItem={(index) =>
           foods[index] ? (
             <FoodPicture key={foods[index].id} food={foods[index]} size={slotSize} shape="circle" />
           ) : (
             <View key={index} style={[styles.emptySlot, emptySlot]} />
-          ),
-        )}
-      </View>
+          )
+        }
+      />
       {labelHeight > 0 && (
         <Text
           variant="label"
@@ -91,6 +95,5 @@ export function SectionWell({
 }
 
 const styles = StyleSheet.create({
-  slots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   emptySlot: { borderStyle: 'dashed', borderRadius: RADII.pill, opacity: 0.65 },
 });

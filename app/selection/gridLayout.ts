@@ -39,7 +39,7 @@ export function getGridLayout(
     return createLayout(cell.columnCount, width, cell.height);
   });
   const largest = options.reduce((best, option) =>
-    getTileArea(option) > getTileArea(best) ? option : best,
+    scoreLayout(option) > scoreLayout(best) ? option : best,
   );
   if (Math.min(largest.tile.width, largest.tile.height) >= MIN_TILE_SIZE) {
     return largest;
@@ -58,8 +58,9 @@ function createLayout(columnCount: number, tileWidth: number, maxTileHeight: num
   return { columnCount, tile: { width, height }, isScrollable: false };
 }
 
-function getTileArea({ tile }: GridLayout): number {
-  return tile.width * tile.height;
+/** Height counts twice, because the name takes its space from the picture's height. */
+function scoreLayout({ tile }: GridLayout): number {
+  return tile.width * tile.height ** 2;
 }
 
 function divideLength(length: number, partCount: number, gap: number): number {

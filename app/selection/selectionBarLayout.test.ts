@@ -1,4 +1,4 @@
-import { getSlotSize, getWellLayout } from './selectionBarLayout';
+import { getSlotLayout, getWellLayout } from './selectionBarLayout';
 
 test('wells that fit keep their preferred widths', () => {
   expect(getWellLayout([100, 200, 100], 0, 800).wellWidths).toEqual([100, 200, 100]);
@@ -13,5 +13,8 @@ test('when space is short, the wells of the other sections collapse', () => {
 });
 
 test('slots wrap into rows when that makes them larger', () => {
-  expect(getSlotSize(4, { width: 100, height: 100 }, 4)).toBe(48);
+  expect(getSlotLayout(4, { width: 100, height: 100 }, 4, 60)).toEqual({
+    columnCount: 2,
+    slotSize: 48,
+  });
 });

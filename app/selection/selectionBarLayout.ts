@@ -28,10 +28,20 @@ export function getWellLayout(
   return { wellWidths, scale: 1 };
 }
 
-/** Returns the largest diameter at which slotCount circles fit area. */
-export function getSlotSize(slotCount: number, area: Size, gap: number): number {
-  const sizes = listGridOptions(slotCount, area, gap).map((cell) =>
-    Math.min(cell.width, cell.height),
-  );
-  return Math.max(0, ...sizes);
+/** Returns the grid in which slotCount circles are largest within area, up to maxSlotSize. */
+export function getSlotLayout(
+  slotCount: number,
+  area: Size,
+  gap: number,
+  maxSlotSize: number,
+): { columnCount: number; slotSize: number } {
+  return listGridOptions(slotCount, area, gap)
+    .map(({ columnCount, width, height }) => ({
+      columnCount,
+      slotSize: Math.min(width, height, maxSlotSize),
+    }))
+    .reduce((best, option) => (option.slotSize > best.slotSize ? option : best), {
+      columnCount: 1,
+      slotSize: 0,
+    });
 }

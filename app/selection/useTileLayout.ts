@@ -8,7 +8,7 @@ const MAX_PADDING = 12;
 const MAX_NAME_HEIGHT_RATIO = 0.44;
 const MAX_SHARED_LINE_COUNT = 2;
 /** A line of this many em holds most names of two words. */
-const PREFERRED_LINE_WIDTH_EM = 8.5;
+const PREFERRED_LINE_WIDTH_EM = 8.8;
 const MIN_PREFERRED_FONT_SIZE = 13;
 
 export interface TileLayout {

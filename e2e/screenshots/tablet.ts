@@ -96,6 +96,7 @@ test('choosing', async ({ openDevice, advanceClock }) => {
   await tablet.setOffline(true);
   await freezeClock(tablet);
   await getButton(tablet, 'Done').tap();
+  await expect(tablet.page.getByLabel('On its way').locator('..')).toHaveCSS('opacity', '1');
   await captureTablet(tablet, 'sent-offline', 'Sent to your grown-up');
 
   await tablet.setOffline(false);
