@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { buildFood } from '../../test/builders';
 import { captureScreen } from '../fixtures/captureScreen';
-import { fillCustomFood, openKitchen, selectFilter } from '../fixtures/kitchenActions';
+import { fillCustomFood, selectFilter } from '../fixtures/kitchenActions';
+import { openTab } from '../fixtures/menuActions';
 import { getButton, getTile } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 
@@ -20,13 +21,13 @@ const libraryIds = LIBRARY.map(({ food }) => food.id);
 
 test('empty kitchen', async ({ openDevice }) => {
   const phone = await openDevice('phone');
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await captureScreen(phone, 'kitchen-empty');
 });
 
 test('kitchen and its food sheet', async ({ openDevice }) => {
   const phone = await openDevice('phone', { foods, savedMenus });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await captureScreen(phone, 'kitchen');
   await getButton(phone, 'Chicken nuggets').tap();
   await captureScreen(phone, 'kitchen-food-sheet');
@@ -44,7 +45,7 @@ test('kitchen and its food sheet', async ({ openDevice }) => {
 
 test('filters and search', async ({ openDevice }) => {
   const phone = await openDevice('phone', { foods, subscription: 'active' });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await selectFilter(phone, 'Texture', 'Crunchy');
   await getButton(phone, 'Texture: Crunchy').tap();
   await captureScreen(phone, 'filter-texture');
@@ -55,7 +56,7 @@ test('filters and search', async ({ openDevice }) => {
   await captureScreen(phone, 'filter-color');
   await getButton(phone, 'Clear').tap();
   await getButton(phone, 'Close').tap();
-  await phone.page.getByRole('searchbox').fill('pasta');
+  await phone.page.getByRole('searchbox').fill('juice');
   await captureScreen(phone, 'kitchen-no-match');
 });
 
@@ -64,7 +65,8 @@ test('kitchen after expiry', async ({ openDevice }) => {
     foods: libraryIds.slice(0, 36),
     subscription: 'expired',
   });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
+  await phone.page.getByRole('searchbox').fill('toast');
   await captureScreen(phone, 'kitchen-over-limit');
   await getButton(phone, 'Custom food').tap();
   await captureScreen(phone, 'form-kitchen-full');
@@ -72,7 +74,7 @@ test('kitchen after expiry', async ({ openDevice }) => {
 
 test('library', async ({ openDevice }) => {
   const phone = await openDevice('phone', { foods });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await getButton(phone, 'Add from library').tap();
   await captureScreen(phone, 'library');
   await phone.page.getByRole('searchbox').fill('pierogi casserole');
@@ -81,7 +83,7 @@ test('library', async ({ openDevice }) => {
 
 test('custom food', async ({ openDevice }) => {
   const phone = await openDevice('phone', { foods });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await getButton(phone, 'Custom food').tap();
   await getButton(phone, 'Add to kitchen').tap();
   await captureScreen(phone, 'form-error');
@@ -99,7 +101,7 @@ test('custom food', async ({ openDevice }) => {
 
 test('custom food with a photo', async ({ openDevice }) => {
   const phone = await openDevice('phone', { foods });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   const photo = sharp(require.resolve('@child-meal-menu/catalog/images/pancakes.webp'));
   await fillCustomFood(
     phone,
@@ -111,13 +113,22 @@ test('custom food with a photo', async ({ openDevice }) => {
 
 test('edit food', async ({ openDevice }) => {
   const phone = await openDevice('phone', { foods, savedMenus });
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await getButton(phone, 'Chicken nuggets').tap();
   await phone.page.getByRole('button', { name: 'Edit food' }).tap();
   await getButton(phone, 'Initials').tap();
   await captureScreen(phone, 'form-edit');
   await getButton(phone, 'Back').tap();
   await captureScreen(phone, 'form-discard');
+});
+
+test('food picker', async ({ openDevice }) => {
+  const phone = await openDevice('phone', { foods });
+  await getButton(phone, 'New menu').tap();
+  await getButton(phone, 'Add foods to Main').tap();
+  await getTile(phone, 'Cheese pizza').tap();
+  await getTile(phone, 'Fish sticks').tap();
+  await captureScreen(phone, 'food-picker');
 });
 
 test('starting foods', async ({ openDevice }) => {
@@ -138,7 +149,7 @@ test('longest names at 200% text', async ({ openDevice }) => {
   );
   const phone = await openDevice('phone', { foods: [...foods, ...longFoods] });
   await phone.setTextSizePercent(200);
-  await openKitchen(phone);
+  await openTab(phone, 'Kitchen');
   await captureScreen(phone, 'large-kitchen');
   await phone.page.getByRole('button', { name: /raspberry$/ }).tap();
   await captureScreen(phone, 'large-food-sheet');

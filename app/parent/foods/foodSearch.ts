@@ -31,6 +31,11 @@ export function searchFoods(foods: readonly Food[], query: FoodQuery): readonly 
   return rankByText(filterByTags(foods, query.tags), query.text);
 }
 
+/** Fills the cache ahead of the first search. */
+export function indexFoods(foods: readonly Food[]): void {
+  foods.forEach(getIndexEntry);
+}
+
 function filterByTags(foods: readonly Food[], tags: readonly Tag[]): readonly Food[] {
   let matches = foods;
   for (const group of TAG_GROUPS) {

@@ -30,8 +30,12 @@ export function splitSearchWords(text: string): string[] {
 
 /** Returns one stem for the singular and the regular plural: berry and berries both give berri. */
 export function getWordStem(word: string): string {
-  return word
-    .replace(/([^s])s$/, '$1')
-    .replace(/(..)e$/, '$1')
-    .replace(/(..)y$/, '$1i');
+  const singular = isPlural(word) ? word.slice(0, -1) : word;
+  if (singular.length <= 2) return singular;
+  if (singular.endsWith('e')) return singular.slice(0, -1);
+  return singular.endsWith('y') ? `${singular.slice(0, -1)}i` : singular;
+}
+
+function isPlural(word: string): boolean {
+  return word.length > 1 && word.endsWith('s') && !word.endsWith('ss');
 }

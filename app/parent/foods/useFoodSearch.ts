@@ -1,6 +1,6 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import { useMemo, useState } from 'react';
-import { searchFoods, type FoodQuery } from './foodSearch';
+import { useEffect, useMemo, useState } from 'react';
+import { indexFoods, searchFoods, type FoodQuery } from './foodSearch';
 import type { Tag } from './tagGroups';
 
 export interface FoodSearch {
@@ -12,6 +12,7 @@ export interface FoodSearch {
 
 export function useFoodSearch(foods: readonly Food[], initialText = ''): FoodSearch {
   const [query, setQuery] = useState<FoodQuery>({ text: initialText, tags: [] });
+  useEffect(() => indexFoods(foods), [foods]);
   return {
     query,
     results: useMemo(() => searchFoods(foods, query), [foods, query]),

@@ -5,7 +5,13 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useParentNavigation } from '../navigation/routes';
 
-export function AddFoodButtons({ isPrimary }: { isPrimary: boolean }): ReactElement {
+interface Props {
+  isPrimary: boolean;
+  /** Carried over to the library's search or the new food's name. */
+  searchText?: string;
+}
+
+export function AddFoodButtons({ isPrimary, searchText = '' }: Props): ReactElement {
   const navigation = useParentNavigation();
   return (
     <ButtonRow>
@@ -14,14 +20,14 @@ export function AddFoodButtons({ isPrimary }: { isPrimary: boolean }): ReactElem
         icon={Plus}
         variant={isPrimary ? 'primary' : 'secondary'}
         isCompact
-        onPress={() => navigation.navigate('Library')}
+        onPress={() => navigation.navigate('Library', { searchText })}
       />
       <Button
         label="Custom food"
         icon={Camera}
         variant="secondary"
         isCompact
-        onPress={() => navigation.navigate('FoodForm', {})}
+        onPress={() => navigation.navigate('FoodForm', { name: searchText })}
       />
     </ButtonRow>
   );

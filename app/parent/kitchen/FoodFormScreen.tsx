@@ -11,7 +11,7 @@ import { useBanner } from '../../ui/useBanner';
 import type { ScreenProps, StackRoutes } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useParentClient } from '../ParentClientContext';
-import { addKitchenFoods } from './addKitchenFoods';
+import { addKitchenFood } from './addKitchenFood';
 import { FoodFormNotice } from './FoodFormNotice';
 import { createCustomFood, validateFoodOverride, type FoodOverride } from './foodOverride';
 import { KITCHEN_ITEMS } from './kitchenItems';
@@ -40,7 +40,7 @@ export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): 
     if (!isNewFood) {
       await saveFoodOverride(client.store, food.id, override);
       guard.leaveScreen();
-    } else if ((await addKitchenFoods(client, [{ id: food.id, ...override }])) === 'added') {
+    } else if ((await addKitchenFood(client, { id: food.id, ...override })) === 'added') {
       showBanner({ message: `${override.name} added to your kitchen` });
       guard.leaveScreen();
     } else {
@@ -77,7 +77,7 @@ export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): 
       <TextField
         ref={servingNoteRef}
         label="Brand and how to serve"
-        placeholder="Blue bag, oven, no sauce"
+        placeholder="For example: blue bag, no sauce"
         value={food.servingNote}
         error={errors.servingNote}
         counterLimit={MAX_SERVING_NOTE_LENGTH}

@@ -12,7 +12,7 @@ import { useBanner } from '../../ui/useBanner';
 import { useFoodSearch } from '../foods/useFoodSearch';
 import { FREE_KITCHEN_LIMIT } from '../subscription/access';
 import { KitchenGrid } from './KitchenGrid';
-import { getAvailabilityProps, useKitchen } from './useKitchen';
+import { getAvailabilityProps, moveToEnd, useKitchen } from './useKitchen';
 
 interface Props {
   sectionName: string;
@@ -30,10 +30,7 @@ export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): 
   const kitchen = useKitchen();
   const [initialItems] = useState(kitchen.itemsById);
   const newFoodsFirst = useMemo(
-    () => [
-      ...kitchen.foods.filter((food) => !initialItems.has(food.id)),
-      ...kitchen.foods.filter((food) => initialItems.has(food.id)),
-    ],
+    () => moveToEnd(kitchen.foods, (food) => initialItems.has(food.id)),
     [kitchen.foods, initialItems],
   );
   const search = useFoodSearch(newFoodsFirst);

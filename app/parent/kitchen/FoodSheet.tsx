@@ -45,7 +45,7 @@ function FoodSummary({ item: { food, isOutOfStock } }: { item: KitchenItem }): R
       <View style={styles.description}>
         {food.servingNote !== '' && <Text variant="label">{food.servingNote}</Text>}
         <Text variant="tileLabel" color="textSecondary">
-          {tagLabels.length > 0 ? tagLabels.join(' · ') : 'No tags yet'}
+          {tagLabels.length > 0 ? tagLabels.join(', ') : 'No tags yet'}
         </Text>
       </View>
     </View>
@@ -80,7 +80,7 @@ function FoodActions({
       <SwitchRow
         icon={PackageOpen}
         title="Out for now"
-        subtitle="Left off menus until you have it again"
+        subtitle="Leaves it off your menus"
         isOn={item.isOutOfStock}
         onChange={updateStock.run}
       />

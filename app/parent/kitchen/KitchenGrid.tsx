@@ -37,7 +37,9 @@ export function KitchenGrid({ kitchen, search, isAddPrimary, renderTile }: Props
   const header = (
     <>
       <FilterChips search={search} />
-      {hasResults && <AddFoodButtons isPrimary={isAddPrimary} />}
+      {hasResults && (
+        <AddFoodButtons isPrimary={isAddPrimary} searchText={search.query.text.trim()} />
+      )}
       {hasResults && kitchen.lockedFoodIds.size > 0 && <KitchenLimitNotice reason="overLimit" />}
     </>
   );

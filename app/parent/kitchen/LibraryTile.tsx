@@ -5,7 +5,7 @@ import { FoodTile } from '../../ui/FoodTile';
 import { useAction } from '../../ui/useAction';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
-import { addKitchenFoods } from './addKitchenFoods';
+import { addKitchenFood } from './addKitchenFood';
 import { KITCHEN_ITEMS } from './kitchenItems';
 
 interface Props {
@@ -19,7 +19,7 @@ export function LibraryTile({ food, onRemove }: Props): ReactElement {
   const navigation = useParentNavigation();
   const isInKitchen = useRecords(client.store, KITCHEN_ITEMS).some((item) => item.id === food.id);
   const add = useAction(async () => {
-    const result = await addKitchenFoods(client, [food]);
+    const result = await addKitchenFood(client, food);
     if (result === 'limitReached') navigation.navigate('Subscription');
   }, 'That food couldn’t be added. Please try again.');
   return (

@@ -9,7 +9,7 @@ import { getLockedFoodIds } from './kitchenLimit';
 const NAME_COLLATOR = new Intl.Collator();
 
 export interface Kitchen {
-  /** Sorted by name. */
+  /** Sorted by name, with the locked foods last. */
   foods: readonly Food[];
   itemsById: ReadonlyMap<string, KitchenItem>;
   lockedFoodIds: ReadonlySet<string>;
@@ -18,16 +18,24 @@ export interface Kitchen {
 export function useKitchen(): Kitchen {
   const items = useRecords(useParentClient().store, KITCHEN_ITEMS);
   const { kitchenLimit } = useAccess();
-  return useMemo(
-    () => ({
-      foods: items
-        .map((item) => item.food)
-        .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name)),
-      itemsById: new Map(items.map((item) => [item.id, item])),
-      lockedFoodIds: getLockedFoodIds(items, kitchenLimit),
-    }),
-    [items, kitchenLimit],
-  );
+  return useMemo(() => buildKitchen(items, kitchenLimit), [items, kitchenLimit]);
+}
+
+function buildKitchen(items: readonly KitchenItem[], kitchenLimit: number): Kitchen {
+  const lockedFoodIds = getLockedFoodIds(items, kitchenLimit);
+  const sortedFoods = items
+    .map((item) => item.food)
+    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  return {
+    foods: moveToEnd(sortedFoods, (food) => lockedFoodIds.has(food.id)),
+    itemsById: new Map(items.map((item) => [item.id, item])),
+    lockedFoodIds,
+  };
+}
+
+/** Returns foods with those that match predicate last, and otherwise in the same order. */
+export function moveToEnd(foods: readonly Food[], predicate: (food: Food) => boolean): Food[] {
+  return [...foods.filter((food) => !predicate(food)), ...foods.filter(predicate)];
 }
 
 /** Returns the FoodTile props that show whether a kitchen food can be offered. */

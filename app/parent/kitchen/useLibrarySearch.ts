@@ -1,7 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { GridItem } from '../foods/FoodGrid';
+import { indexFoods } from '../foods/foodSearch';
 import { useFoodSearch, type FoodSearch } from '../foods/useFoodSearch';
-import { getCategoryFoods, insertCategoryHeadings, type CategoryFilter } from './libraryCategories';
+import {
+  getCategoryFoods,
+  insertCategoryHeadings,
+  LIBRARY_FOODS,
+  type CategoryFilter,
+} from './libraryCategories';
 
 export interface LibrarySearch extends FoodSearch {
   category: CategoryFilter;
@@ -19,6 +25,7 @@ export function useLibrarySearch(initialCategory: CategoryFilter, initialText = 
     () => (hasHeadings ? insertCategoryHeadings(search.results) : search.results),
     [hasHeadings, search.results],
   );
+  useEffect(() => indexFoods(LIBRARY_FOODS), []);
   return {
     ...search,
     category,
