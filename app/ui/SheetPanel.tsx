@@ -25,7 +25,7 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
       style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="heading" numberOfLines={4}>
+        <Text role="heading" variant="heading" numberOfLines={4} adjustsFontSizeToFit>
           {title}
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />
