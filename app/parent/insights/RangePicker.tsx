@@ -40,7 +40,7 @@ export function RangePicker({ selection, range, today, onChange }: Props): React
   const limits = { minimumDate: MIN_DATE, maximumDate: today };
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<number | 'custom'>
         label="Date range"
         options={OPTIONS}
         value={isCustom ? 'custom' : selection}

@@ -1,29 +1,18 @@
 import { buildChoice, buildMenu } from '../../../test/builders';
-import { addCleanup } from '../../../test/cleanup';
+import { openJournal } from '../../../test/journal';
 import { readChosenFoodIds, readPlates } from '../../../test/meals';
-import { createTestServices } from '../../../test/testDevice';
-import { openStore } from '../../storage/store';
 import { deleteAllPlates, deletePlate, editPlate } from './editPlates';
-import { HOME_ENTRIES, JOURNAL_MONTHS, loadJournalMonths } from './journalTables';
+import { loadJournalMonths } from './journalTables';
 import { recordChoice } from './recordChoice';
 
 const FIRST_ATTEMPT = buildMenu();
 const SECOND_ATTEMPT = { ...FIRST_ATTEMPT, id: buildMenu().id, attemptNumber: 2 };
 const PLATE_KEY = { id: FIRST_ATTEMPT.mealId, mealDate: FIRST_ATTEMPT.mealDate };
 
-async function openJournal() {
-  const store = await openStore(createTestServices().databases, 'test', [
-    JOURNAL_MONTHS,
-    HOME_ENTRIES,
-  ]);
-  addCleanup(store.close);
-  await loadJournalMonths(store, [FIRST_ATTEMPT.mealDate]);
-  return store;
-}
-
-function recordAnswer(store, menu, foodId) {
+async function recordAnswer(store, menu, foodId) {
+  await loadJournalMonths(store, [menu.mealDate]);
   const answer = { menu, choice: buildChoice(menu, [foodId]), origin: 'tablet' };
-  return store.write((transaction) => recordChoice(transaction, answer, menu.sentAt));
+  await store.write((transaction) => recordChoice(transaction, answer, menu.sentAt));
 }
 
 test('an answer to an earlier attempt does not replace a later one', async () => {
