@@ -8,6 +8,7 @@ import { createFakeClock, type FakeClock } from '../dev/fakes/fakeClock';
 import { createFakeLogger, type FakeLogger } from '../dev/fakes/fakeLogger';
 import { createFakeSecureStorage, type FakeSecureStorage } from '../dev/fakes/fakeSecureStorage';
 import { createFakeServices, type FakeServices } from '../dev/fakes/fakeServices';
+import { directoryAssets } from './adapters/directoryAssets';
 import { createDirectoryFiles } from './adapters/directoryFiles';
 import { createSqliteDatabases } from './adapters/sqliteDatabases';
 import { TestDatePicker } from './adapters/TestDatePicker';
@@ -50,6 +51,7 @@ export function createTestServices({
 }: DeviceOptions = {}): TestServices {
   const directory = createTemporaryDirectory();
   const services = createFakeServices(name, `${name}-${randomUUID()}`, {
+    bundledAssets: directoryAssets,
     clock,
     databases: createSqliteDatabases(join(directory, 'databases')),
     files: createDirectoryFiles(join(directory, 'files')),

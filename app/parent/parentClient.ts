@@ -5,6 +5,7 @@ import type { Value } from '../storage/definitions';
 import { getFamilyStorageName } from '../storage/familyStorage';
 import type { Transaction } from '../storage/transaction';
 import { startSyncEngine, type DeviceResources, type SyncEngine } from '../sync/syncEngine';
+import { deleteSharedFiles } from './backup/sharedFiles';
 import { HOME_ENTRIES, JOURNAL_MONTHS, loadJournalMonths } from './journal/journalTables';
 import { KITCHEN_ITEMS } from './kitchen/kitchenItems';
 import { MENU_TEMPLATES } from './menus/menuTemplates';
@@ -69,7 +70,7 @@ export async function openParentClient(
 }
 
 async function prepareStorage(
-  { store, images }: DeviceResources,
+  { store, images, services }: DeviceResources,
   session: ParentSession,
   deviceId: string,
 ): Promise<void> {
@@ -82,6 +83,7 @@ async function prepareStorage(
   }
   // Only at launch, when no form or Undo can hold a photo that no record refers to.
   await images.deleteImagesExcept(getReferencedImages(store));
+  await deleteSharedFiles(services.files, session.family.id);
 }
 
 /** Runs once per sign-in. A Send that was queued before the last sign-out never goes. */

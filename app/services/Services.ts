@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './Billing';
+import type { BundledAssets } from './BundledAssets';
 import type { Clock } from './Clock';
 import type { DatabaseProvider } from './Database';
 import type { DatePickerProps } from './DatePicker';
@@ -20,6 +21,7 @@ import type { Speech } from './Speech';
 /** Everything that only a device has. An entry point hands these to App. */
 export interface Services {
   billing: Billing;
+  bundledAssets: BundledAssets;
   clock: Clock;
   databases: DatabaseProvider;
   deviceInfo: DeviceInfo;

@@ -11,8 +11,10 @@ type GetImageUri = (image: FoodImage) => string | null;
 /** A family's photos and downloaded pictures. getState returns a new function after each change. */
 export interface ImageStore extends Observable<GetImageUri> {
   hasImage(image: FileImage): boolean;
+  getImageSize(image: FileImage): Promise<number>;
   readImage(image: FileImage): Promise<Uint8Array>;
   writeImage(image: FileImage, bytes: Uint8Array): Promise<void>;
+  deleteImage(image: FileImage): Promise<void>;
   deleteImagesExcept(retainedImages: FileImage[]): Promise<void>;
 }
 
@@ -39,10 +41,16 @@ export async function openImageStore(files: FileStorage, storageName: string): P
     getState: uriGetter.getState,
     addListener: uriGetter.addListener,
     hasImage,
+    getImageSize: (image) => files.getFileSize(getPath(image)),
     readImage: (image) => files.readFile(getPath(image)),
     async writeImage(image, bytes) {
       await files.writeFile(getPath(image), bytes);
       fileNames.add(getImageFileName(image));
+      uriGetter.setState(createUriGetter());
+    },
+    async deleteImage(image) {
+      await files.deletePath(getPath(image));
+      fileNames.delete(getImageFileName(image));
       uriGetter.setState(createUriGetter());
     },
     async deleteImagesExcept(retainedImages) {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getInitials, INITIALS_SIZE_RATIO } from './initials';
 import { Text } from './Text';
 import { useLayoutSize } from './useLayoutSize';
-
-const FONT_SIZE_RATIO = 0.36;
 
 /** Fills its parent with the first letters of the first two words of name. */
 export function FoodInitials({ name }: { name: string }): ReactElement {
   const [size, onLayout] = useLayoutSize();
-  const fontSize = size ? Math.min(size.width, size.height) * FONT_SIZE_RATIO : 0;
+  const fontSize = size ? Math.min(size.width, size.height) * INITIALS_SIZE_RATIO : 0;
   return (
     <View onLayout={onLayout} style={styles.container}>
       {fontSize > 0 && (
@@ -23,14 +22,6 @@ export function FoodInitials({ name }: { name: string }): ReactElement {
       )}
     </View>
   );
-}
-
-function getInitials(name: string): string {
-  const words = name.normalize().trim().split(/\s+/, 2);
-  return words
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
 }
 
 const styles = StyleSheet.create({

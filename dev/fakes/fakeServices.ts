@@ -16,7 +16,14 @@ import { createFaultyDatabases, type FaultyDatabases } from './faultyDatabases';
 /** The services that differ between Jest and a browser. */
 type Adapters = { clock: FakeClock } & Pick<
   Services,
-  'databases' | 'files' | 'logger' | 'secureStorage' | 'transport' | 'DatePicker' | 'Pager'
+  | 'bundledAssets'
+  | 'databases'
+  | 'files'
+  | 'logger'
+  | 'secureStorage'
+  | 'transport'
+  | 'DatePicker'
+  | 'Pager'
 >;
 
 /** Services, with the controls and recordings of each fake. */

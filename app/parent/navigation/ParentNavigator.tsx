@@ -9,6 +9,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useValue } from '../../storage/hooks';
 import { useTheme } from '../../ui/theme';
+import { BackupScreen } from '../backup/BackupScreen';
 import { PlateDetailScreen } from '../history/PlateDetailScreen';
 import { FoodFormScreen } from '../kitchen/FoodFormScreen';
 import { LibraryScreen } from '../kitchen/LibraryScreen';
@@ -19,6 +20,7 @@ import { PairTabletScreen } from '../pairing/PairTabletScreen';
 import { useParentClient } from '../ParentClientContext';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { SnapshotScreen } from '../snapshot/SnapshotScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
 import { MenuBuilderScreen } from '../menuBuilder/MenuBuilderScreen';
 import { MenuPreviewScreen } from '../menuBuilder/MenuPreviewScreen';
@@ -55,6 +57,8 @@ export function ParentNavigator(): ReactElement {
         <Stack.Screen name="MenuBuilder" component={MenuBuilderScreen} />
         <Stack.Screen name="MenuPreview" component={MenuPreviewScreen} />
         <Stack.Screen name="PlateDetail" component={PlateDetailScreen} />
+        <Stack.Screen name="Snapshot" component={SnapshotScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PairTablet" component={PairTabletScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />

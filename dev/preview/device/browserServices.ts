@@ -8,6 +8,7 @@ import { createFakePhotoPicker } from '../../fakes/fakePhotoPicker';
 import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
 import { createFakeShareSheet } from '../../fakes/fakeShareSheet';
 import { createFakeSpeech } from '../../fakes/fakeSpeech';
+import { browserAssets } from '../adapters/browserAssets';
 import { BrowserDatePicker } from '../adapters/BrowserDatePicker';
 import { BrowserPager } from '../adapters/BrowserPager';
 import { browserSpeech } from '../adapters/browserSpeech';
@@ -25,6 +26,7 @@ export async function createBrowserServices(
   const files = await openIndexedDbFiles(deviceName);
   return {
     ...createFakeServices(deviceName, getPushToken(deviceName), {
+      bundledAssets: browserAssets,
       clock,
       databases: createIndexedDbDatabases(deviceName),
       files,

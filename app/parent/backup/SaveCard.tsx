@@ -1,0 +1,69 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReader } from '../../storage/hooks';
+import { formatDate } from '../../time/format';
+import { Card } from '../../ui/Card';
+import { DividedPlate } from '../../ui/DividedPlate';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { formatFoodCount } from '../foods/foodCount';
+import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
+import { MENU_TEMPLATES } from '../menus/menuTemplates';
+import { useParentClient } from '../ParentClientContext';
+import { countPlates, formatPlateCount } from '../settings/plateCount';
+import { formatMenuCount } from './backupText';
+import { FileTaskButton } from './FileTaskButton';
+import { LAST_BACKUP_DATE } from './saveBackup';
+import type { FileTask } from './useFileTask';
+
+interface Props {
+  task: FileTask;
+  isDisabled: boolean;
+}
+
+export function SaveCard({ task, isDisabled }: Props): ReactElement {
+  const reader = useReader(useParentClient().store);
+  const kitchenItems = reader.getRecords(KITCHEN_ITEMS);
+  const lastBackupDate = reader.getValue(LAST_BACKUP_DATE);
+  const contents = [
+    formatPlateCount(countPlates(reader)),
+    formatFoodCount(kitchenItems.length),
+    formatMenuCount(reader.getRecords(MENU_TEMPLATES).length),
+  ];
+  return (
+    <Card>
+      <View style={styles.picture}>
+        <DividedPlate width={120} foods={kitchenItems.slice(0, 3).map((item) => item.food)} />
+      </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" align="center">
+          Keep a copy somewhere safe
+        </Text>
+        <Text color="textSecondary" align="center">
+          Your kitchen, menus and plates are only on this phone. A backup holds them all, with your
+          photos.
+        </Text>
+      </View>
+      <Text variant="captionBold" color="accent" align="center">
+        {contents.join(' · ')}
+      </Text>
+      <FileTaskButton
+        task={task}
+        label="Save a backup"
+        busyLabel="Saving…"
+        errorTitle="Couldn’t save the backup"
+        icon={Share}
+        isDisabled={isDisabled}
+      />
+      <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
+        {lastBackupDate ? `Last saved on ${formatDate(lastBackupDate)}` : 'No backup saved yet'}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { alignItems: 'center', paddingVertical: SPACING.xs },
+  texts: { gap: SPACING.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { DividedPlate } from '../../ui/DividedPlate';
+import { Text } from '../../ui/Text';
+import { SPACING, useTheme } from '../../ui/theme';
+import type { Insights } from '../insights/computeInsights';
+import { formatCoverage } from '../insights/insightsText';
+import { useFamily } from '../settings/useFamily';
+import { getPlateFoods } from './plateFoods';
+import { formatRange, formatTitle } from './snapshotText';
+
+export function SnapshotSummary({ insights }: { insights: Insights }): ReactElement {
+  const { childNickname } = useFamily();
+  const { colors } = useTheme();
+  return (
+    <Card style={styles.card}>
+      <DividedPlate width={120} foods={getPlateFoods(insights)} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" align="center">
+          {formatTitle(childNickname)}
+        </Text>
+        <Text variant="tileLabel" color="textSecondary" align="center">
+          {formatRange(insights.range)}
+        </Text>
+        <Text variant="captionBold" color="accent" align="center">
+          {formatCoverage(insights)}
+        </Text>
+      </View>
+      <View style={[styles.purpose, { borderColor: colors.border }]}>
+        <Text variant="caption" color="textSecondary" align="center">
+          A PDF for a doctor, dietitian or feeding therapist: choice rates, each food and what
+          changed.
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingTop: SPACING.screen, marginBottom: SPACING.xs },
+  texts: { alignSelf: 'stretch', gap: SPACING.xs },
+  purpose: { alignSelf: 'stretch', paddingTop: SPACING.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,12 @@
+import type { Insights } from '../insights/computeInsights';
+import type { PaperSize } from './paperSize';
+
+/** Everything that a Snapshot can show. The PDF code receives no other data of the family's. */
+export interface SnapshotContent {
+  nickname: string;
+  insights: Insights;
+  questions: string;
+  includesNotes: boolean;
+  paperSize: PaperSize;
+  createdAt: number;
+}
