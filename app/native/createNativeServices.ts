@@ -1,6 +1,7 @@
 // Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 import type { Services } from '../services/Services';
+import { bundledAssets } from './bundledAssets';
 import { clock } from './clock';
 import { databases } from './databases';
 import { DatePicker } from './DatePicker';
@@ -21,6 +22,7 @@ import { createTransport } from './transport';
 /** Returns every service that needs no vendor account. The entry point adds billing and push. */
 export function createNativeServices(serverUrl: string): Omit<Services, 'billing' | 'push'> {
   return {
+    bundledAssets,
     clock,
     databases,
     deviceInfo,

@@ -7,9 +7,9 @@ import type { ScreenProps } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
 import { describeSaveError, STORAGE_FAILURE_MESSAGE } from './backupText';
 import { CsvCard } from './CsvCard';
+import { exportBackup } from './exportBackup';
 import { exportCsv } from './exportCsv';
 import { RestoreCard } from './RestoreCard';
-import { saveBackup } from './saveBackup';
 import { SaveCard } from './SaveCard';
 import { shareExport } from './shareExport';
 import { useFileTask } from './useFileTask';
@@ -18,7 +18,10 @@ import { useRestore } from './useRestore';
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const client = useParentClient();
   const showBanner = useBanner();
-  const save = useFileTask((onProgress) => saveBackup(client, onProgress), describeSaveError);
+  const save = useFileTask(
+    (onProgress) => shareExport(client, 'backup', (path) => exportBackup(client, path, onProgress)),
+    describeSaveError,
+  );
   const restore = useRestore();
   const csv = useFileTask(
     (onProgress) => shareExport(client, 'csv', (path) => exportCsv(client, path, onProgress)),

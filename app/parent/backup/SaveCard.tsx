@@ -2,7 +2,6 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReader } from '../../storage/hooks';
-import { formatDate } from '../../time/format';
 import { Card } from '../../ui/Card';
 import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
@@ -14,7 +13,6 @@ import { useParentClient } from '../ParentClientContext';
 import { countPlates, formatPlateCount } from '../settings/plateCount';
 import { formatMenuCount } from './backupText';
 import { FileTaskButton } from './FileTaskButton';
-import { LAST_BACKUP_DATE } from './saveBackup';
 import type { FileTask } from './useFileTask';
 
 interface Props {
@@ -25,7 +23,6 @@ interface Props {
 export function SaveCard({ task, isDisabled }: Props): ReactElement {
   const reader = useReader(useParentClient().store);
   const kitchenItems = reader.getRecords(KITCHEN_ITEMS);
-  const lastBackupDate = reader.getValue(LAST_BACKUP_DATE);
   const contents = [
     formatPlateCount(countPlates(reader)),
     formatFoodCount(kitchenItems.length),
@@ -56,8 +53,8 @@ export function SaveCard({ task, isDisabled }: Props): ReactElement {
         icon={Share}
         isDisabled={isDisabled}
       />
-      <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
-        {lastBackupDate ? `Last saved on ${formatDate(lastBackupDate)}` : 'No backup saved yet'}
+      <Text variant="caption" color="textSecondary" align="center">
+        Put it in your cloud drive, or send it to yourself.
       </Text>
     </Card>
   );

@@ -14,14 +14,14 @@ export async function shareExport(
   { services, familyId }: ParentClient,
   kind: keyof typeof EXPORT_FILES,
   writeFile: (path: string) => Promise<void>,
-): Promise<'shared' | 'cancelled'> {
+): Promise<void> {
   const { files, shareSheet, clock } = services;
   const { title, extension, mimeType } = EXPORT_FILES[kind];
   const directory = await prepareSharedDirectory(files, familyId, kind);
   const path = `${directory}/Child-Meal-Menu-${title}-${getLocalDate(clock.now())}.${extension}`;
   try {
     await writeFile(path);
-    return await shareSheet.shareFile(path, mimeType);
+    await shareSheet.shareFile(path, mimeType);
   } catch (error) {
     await files.deletePath(directory);
     throw error;

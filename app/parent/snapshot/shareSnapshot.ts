@@ -9,7 +9,7 @@ export function shareSnapshot(
   client: ParentClient,
   options: Pick<SnapshotContent, 'insights' | 'questions' | 'includesNotes'>,
   onProgress?: ProgressListener,
-): Promise<'shared' | 'cancelled'> {
+): Promise<void> {
   const content: SnapshotContent = {
     ...options,
     nickname: getFamily(client.store).childNickname,

@@ -8,6 +8,7 @@ const TITLE = 'Notes from the parent';
 const SLOT_INDENT = 88;
 const TEXT_INDENT = 146;
 const ROW_PADDING = 4;
+const MIN_FIRST_ROW_COUNT = 3;
 
 export function drawNotes(layout: PageLayout, notes: Insights['notes']): void {
   const { typesetter, left, width } = layout;
@@ -15,7 +16,7 @@ export function drawNotes(layout: PageLayout, notes: Insights['notes']): void {
     const lines = typesetter.wrapText(text.replaceAll('\n', ' '), STYLES.body, width - TEXT_INDENT);
     const height = lines.length * STYLES.body.lineHeight + 2 * ROW_PADDING;
     if (index === 0) {
-      drawHeading(layout, TITLE, height);
+      drawHeading(layout, TITLE, height * Math.min(notes.length, MIN_FIRST_ROW_COUNT));
     } else if (!hasSpace(layout, height)) {
       startPage(layout);
       drawHeading(layout, `${TITLE}, continued`);

@@ -26,21 +26,23 @@ export function drawOverview(
   content: SnapshotContent,
   pictures: FoodPictures,
 ): void {
-  const { typesetter, left, width } = layout;
   const { nickname, insights, questions } = content;
   drawPlate(layout, insights, pictures);
   drawParagraph(layout, 'Snapshot', STYLES.eyebrow);
-  const titleLines = typesetter.wrapText(
-    formatTitle(nickname),
-    STYLES.title,
-    width - PLATE_WIDTH - SECTION_GAP,
-  );
-  layout.y = typesetter.drawLines(titleLines, STYLES.title, left, layout.y);
+  drawTitle(layout, formatTitle(nickname));
   drawParagraph(layout, formatRange(insights.range), STYLES.subtitle);
   layout.y += SECTION_GAP + 2;
   drawTotals(layout, insights);
   drawExplanation(layout, nickname);
   if (questions !== '') drawQuestions(layout, questions);
+}
+
+/** A long title shrinks, so that it stays on one line. */
+function drawTitle(layout: PageLayout, title: string): void {
+  const maxWidth = layout.width - PLATE_WIDTH - SECTION_GAP;
+  const line = title.replace(/\s+/g, ' ');
+  const scale = Math.min(1, maxWidth / layout.typesetter.measureText(line, STYLES.title));
+  drawParagraph(layout, line, { ...STYLES.title, size: STYLES.title.size * scale });
 }
 
 function drawPlate(layout: PageLayout, insights: Insights, pictures: FoodPictures): void {

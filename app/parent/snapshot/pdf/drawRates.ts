@@ -63,7 +63,9 @@ function drawRate(layout: PageLayout, rate: TagRate, columnIndex: number, rowInd
   const counts = `${rate.chosenCount} of ${rate.offeredCount} · `;
   const percent = `${rate.percent}%`;
   const percentX = x + width - typesetter.measureText(percent, STYLES.bodyBold);
-  typesetter.drawText(TAG_LABELS[rate.tag], STYLES.bodyBold, x, y);
+  // "Room temperature" would run into large counts, and its column is headed Temperature.
+  const label = rate.tag === 'room' ? 'Room' : TAG_LABELS[rate.tag];
+  typesetter.drawText(label, STYLES.bodyBold, x, y);
   typesetter.drawText(counts, STYLES.body, percentX, y, 'right');
   typesetter.drawText(percent, STYLES.bodyBold, percentX, y);
 

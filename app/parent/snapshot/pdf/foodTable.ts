@@ -82,7 +82,9 @@ export function drawFoodTable(
   drawColumnTitles(layout);
   let rowCount = 0;
   for (const row of rows) {
-    if (rowCount > 0 && !hasSpace(layout, row.height + FOOTNOTE_HEIGHT + reservedHeight)) break;
+    // A page that reserves nothing always takes a row, so that the table ends.
+    const isRequired = rowCount === 0 && reservedHeight === 0;
+    if (!isRequired && !hasSpace(layout, row.height + FOOTNOTE_HEIGHT + reservedHeight)) break;
     drawRow(layout, row);
     rowCount += 1;
   }

@@ -62,23 +62,40 @@ export function createTextRasterizer(
     return paragraph;
   }
 
+  function renderText(text: string, style: TextStyle): TextImage {
+    const paragraph = layOutParagraph(text, style);
+    const width = Math.ceil(paragraph.getLongestLine()) + 2 * PADDING_PX;
+    const height = Math.ceil(paragraph.getHeight());
+    return {
+      jpeg: renderJpeg(
+        { width, height, backgroundColor: 'white', quality: JPEG_QUALITY },
+        (canvas) => paragraph.paint(canvas, PADDING_PX, 0),
+      ),
+      width: width / PIXELS_PER_POINT,
+      height: height / PIXELS_PER_POINT,
+      left: PADDING_PX / PIXELS_PER_POINT,
+      baseline: (paragraph.getLineMetrics()[0]?.baseline ?? 0) / PIXELS_PER_POINT,
+    };
+  }
+
   return {
-    measureText: (text, style) => layOutParagraph(text, style).getLongestLine() / PIXELS_PER_POINT,
-    renderText(text, style) {
-      const paragraph = layOutParagraph(text, style);
-      const width = Math.ceil(paragraph.getLongestLine()) + 2 * PADDING_PX;
-      const height = Math.ceil(paragraph.getHeight());
-      return {
-        jpeg: renderJpeg(
-          { width, height, backgroundColor: 'white', quality: JPEG_QUALITY },
-          (canvas) => paragraph.paint(canvas, PADDING_PX, 0),
-        ),
-        width: width / PIXELS_PER_POINT,
-        height: height / PIXELS_PER_POINT,
-        left: PADDING_PX / PIXELS_PER_POINT,
-        baseline: (paragraph.getLineMetrics()[0]?.baseline ?? 0) / PIXELS_PER_POINT,
-      };
-    },
+    measureText: memoizeByText(
+      (text, style) => layOutParagraph(text, style).getLongestLine() / PIXELS_PER_POINT,
+    ),
+    renderText: memoizeByText(renderText),
+  };
+}
+
+/** A repeated text, such as a date or the page header, is shaped and embedded once. */
+function memoizeByText<Result>(
+  computeResult: (text: string, style: TextStyle) => Result,
+): typeof computeResult {
+  const results = new Map<string, Result>();
+  return (text, style) => {
+    const key = JSON.stringify([text, style]);
+    const result = results.get(key) ?? computeResult(text, style);
+    results.set(key, result);
+    return result;
   };
 }
 
