@@ -52,6 +52,10 @@ describe('App Store', () => {
     });
   });
 
+  test('a 14-day period with no offerIOS, as before iOS 17.2, is a trial', () => {
+    expect(mapSubscription([{ ...appleTrial, offerIOS: null }], 1).status).toBe('trial');
+  });
+
   test('a renewal supersedes the trial', () => {
     expect(mapSubscription([appleTrial, appleRenewal], 15 * DAY_MS)).toEqual({
       status: 'active',

@@ -12,6 +12,7 @@ import { findPlan, PRODUCT_IDS, type StoreOffer } from './billingProducts';
 // Google Play tells a device neither the offer of a purchase nor its end. The length of the trial
 // therefore travels in obfuscatedProfileId, which the store returns with the purchase.
 const TRIAL_SEPARATOR = ':trial-days=';
+const MIN_PAID_PERIOD_DAYS = 28;
 
 const RESULTS_BY_ERROR_CODE: Partial<Record<`${ErrorCode}`, PurchaseResult>> = {
   'user-cancelled': 'cancelled',
@@ -91,9 +92,17 @@ function mapApplePurchase(purchase: PurchaseIOS, now: number): Subscription {
         purchase.renewalInfoIOS?.gracePeriodExpirationDate ?? 0,
       ),
   );
-  const trialEndsAt = purchase.offerIOS?.paymentMode === 'free-trial' ? expiresAt : null;
+  const trialEndsAt = isAppleTrial(purchase) ? expiresAt : null;
   if (now >= expiresAt) return { status: 'expired', plan, trialEndsAt, expiresAt };
   return { status: trialEndsAt === null ? 'active' : 'trial', plan, trialEndsAt, expiresAt };
+}
+
+/** offerIOS is null before iOS 17.2, where only the length of its period identifies a trial. */
+function isAppleTrial({ offerIOS, expirationDateIOS, transactionDate }: PurchaseIOS): boolean {
+  if (offerIOS) return offerIOS.paymentMode === 'free-trial';
+  const dayCount = Math.round(((expirationDateIOS ?? 0) - transactionDate) / DAY_MS);
+  // A paid period in the sandbox lasts less than a day.
+  return dayCount > 1 && dayCount < MIN_PAID_PERIOD_DAYS;
 }
 
 /** Google Play lists a subscription until it expires. A renewal keeps its transactionDate. */
