@@ -37,11 +37,12 @@ export function getPlateKey(plate: Plate): PlateKey {
   return { id: plate.id, mealDate: plate.menu.mealDate };
 }
 
-/** Two phones can use the same attemptNumber, so sentAt and id break the tie the same way on both. */
+/** sentAt comes first, because attemptNumber does not count the attempts made on another phone. */
 export function isLaterAttempt(attempt: Attempt, other: Attempt): boolean {
-  if (attempt.attemptNumber !== other.attemptNumber)
-    return attempt.attemptNumber > other.attemptNumber;
   if (attempt.sentAt !== other.sentAt) return attempt.sentAt > other.sentAt;
+  if (attempt.attemptNumber !== other.attemptNumber) {
+    return attempt.attemptNumber > other.attemptNumber;
+  }
   return attempt.id > other.id;
 }
 

@@ -5,7 +5,7 @@ import { getPlate, getTombstoneTable, HOME_ENTRIES, putPlates } from './journalT
 import { isLaterAttempt, type Plate } from './plate';
 
 /**
- * Writes the one Plate of a meal. The highest answered attempt wins, and the parent's note and
+ * Writes the one Plate of a meal. The latest answered attempt wins, and the parent's note and
  * marks are kept. Recording the same answer again changes nothing. Its month must be loaded.
  */
 export function recordChoice(
