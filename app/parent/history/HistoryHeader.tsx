@@ -64,5 +64,6 @@ export function HistoryHeader({ filter, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  searchField: { flex: 1 },
+  // The field is 5 dp taller than the title row, which would move the list.
+  searchField: { flex: 1, marginVertical: -2.5 },
 });

@@ -39,13 +39,17 @@ export function PlateDetail({ plate }: { plate: Plate }): ReactElement {
     showBanner({ message: 'Plate deleted' });
   }, 'Couldn’t delete this plate. Please try again.');
 
-  // The note is the screen's only field, and comes last.
+  // The note comes last, so this keeps it and its error above the keyboard.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
       scrollRef.current?.scrollToEnd(),
     );
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => {
+    if (note.error) scrollRef.current?.scrollToEnd();
+  }, [note.error]);
 
   const header = (
     <NavigationHeader

@@ -1,5 +1,6 @@
 import { splitIntoWeeks, type DateRange } from '../../time/dateRange';
 import { getFoodTags, TAG_GROUPS, type Tag, type TagGroup } from '../foods/tagGroups';
+import type { Offer } from '../journal/offers';
 import { compareFoodCounts, countOffer, type Counts, type FoodCounts, type Meal } from './counts';
 
 /** A rate is shown from this many plates that offered the tag. */
@@ -53,15 +54,11 @@ function tallyTags(meals: Meal[], weeks: DateRange[]): Record<Tag, TagTally> {
 
     const offeredTags = new Set<Tag>();
     const chosenTags = new Set<Tag>();
-    for (const { food, isChosen } of offers) {
-      for (const tag of getFoodTags(food)) {
+    for (const offer of offers) {
+      for (const tag of getFoodTags(offer.food)) {
         offeredTags.add(tag);
-        if (isChosen) chosenTags.add(tag);
-        const { countsByFoodId } = tallies[tag];
-        const foodCounts = countsByFoodId.get(food.id) ?? { food, ...createCounts() };
-        foodCounts.food = food;
-        countOffer(foodCounts, isChosen);
-        countsByFoodId.set(food.id, foodCounts);
+        if (offer.isChosen) chosenTags.add(tag);
+        countFoodOffer(tallies[tag].countsByFoodId, offer);
       }
     }
     for (const tag of offeredTags) {
@@ -71,6 +68,16 @@ function tallyTags(meals: Meal[], weeks: DateRange[]): Record<Tag, TagTally> {
     }
   }
   return tallies;
+}
+
+function countFoodOffer(countsByFoodId: Map<string, FoodCounts>, { food, isChosen }: Offer): void {
+  const counts = countsByFoodId.get(food.id);
+  if (counts) {
+    counts.food = food;
+    countOffer(counts, isChosen);
+  } else {
+    countsByFoodId.set(food.id, { food, offeredCount: 1, chosenCount: isChosen ? 1 : 0 });
+  }
 }
 
 function createTallies(): Record<Tag, TagTally> {

@@ -1,5 +1,5 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import { getOfferedFoods } from '@child-meal-menu/contracts/menu';
+import { getSelectedFoodIds } from '@child-meal-menu/contracts/menu';
 import type { Plate } from './plate';
 
 export interface Offer {
@@ -9,6 +9,15 @@ export interface Offer {
 
 /** Returns each food that plate offered once, in menu order. A food that ran out is left out. */
 export function getOffers({ menu, choice }: Plate): Offer[] {
-  const chosenIds = choice.selections.flatMap((selection) => selection.foodIds);
-  return getOfferedFoods(menu).map((food) => ({ food, isChosen: chosenIds.includes(food.id) }));
+  // One pass, because Insights calls this for every Plate of a range.
+  const offersById = new Map<string, Offer>();
+  for (const section of menu.sections) {
+    const chosenIds = getSelectedFoodIds(choice.selections, section.id);
+    for (const food of section.foods) {
+      const isChosen = chosenIds.includes(food.id);
+      if (isChosen || !offersById.has(food.id)) offersById.set(food.id, { food, isChosen });
+    }
+  }
+  for (const foodId of menu.unavailableFoodIds) offersById.delete(foodId);
+  return [...offersById.values()];
 }
