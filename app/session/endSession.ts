@@ -71,6 +71,7 @@ async function revokeDevice({ services, http }: Installation, deviceId: string):
     const path = `/devices/${deviceId}`;
     await http.requestJson({ method: 'DELETE', path, accessToken }, AcknowledgementSchema);
   } catch (error) {
-    if (!hasErrorCode(error, 'device_revoked')) throw error;
+    // role_forbidden: the credentials paired a tablet, which only the parent can revoke.
+    if (!hasErrorCode(error, 'device_revoked', 'role_forbidden')) throw error;
   }
 }

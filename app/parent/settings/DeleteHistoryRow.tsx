@@ -5,17 +5,19 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ListRow } from '../../ui/ListRow';
 import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
+import { deleteSharedFiles } from '../backup/sharedFiles';
 import { deleteAllPlates } from '../journal/editPlates';
 import { useParentClient } from '../ParentClientContext';
 import { countPlates, formatPlateCount } from './plateCount';
 
 export function DeleteHistoryRow(): ReactElement {
-  const { store } = useParentClient();
+  const { store, services, familyId } = useParentClient();
   const showBanner = useBanner();
   const plateCount = countPlates(useReader(store));
   const hasPlates = plateCount > 0;
   const [isOpen, setIsOpen] = useState(false);
   const deleteHistory = useAction(async () => {
+    await deleteSharedFiles(services.files, familyId);
     await deleteAllPlates(store);
     setIsOpen(false);
     showBanner({ message: 'History deleted.' });

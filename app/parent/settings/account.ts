@@ -6,11 +6,13 @@ import { hasErrorCode } from '../../sync/errors';
 import type { ParentClient } from '../parentClient';
 import { PARENT_OUTBOX } from '../sync/parentOutbox';
 
-/** Needs no network. Discards the unsent changes, which would be outdated at the next sign-in. */
+/** Needs no network. Discards the queued operations that would be outdated at the next sign-in. */
 export async function signOut({ store, installation }: ParentClient): Promise<void> {
   await store.write((transaction) => {
     for (const { id, operation } of transaction.getRecords(PARENT_OUTBOX)) {
-      if (operation.type !== 'mirrorEntitlement') transaction.deleteRecord(PARENT_OUTBOX, id);
+      if (operation.type === 'sendMenu' || operation.type === 'updateFamily') {
+        transaction.deleteRecord(PARENT_OUTBOX, id);
+      }
     }
   });
   await resetSession(installation);
