@@ -121,6 +121,16 @@ test('a restart keeps the child in the menu on the phone', async ({ openDevice }
   await expect(phone.page.getByRole('tab')).toHaveCount(0);
 });
 
+test('a child who holds the exit button for 2 seconds can go on choosing', async ({ openDevice }) => {
+  const phone = await openDevice('phone', { sentMenu: MORNINGS });
+  await getButton(phone, 'Choose on this phone').tap();
+
+  await getButton(phone, 'Hold to leave').click({ delay: 2000 });
+  await submitFoods(phone, ['Toast']);
+
+  await expect(getHeading(phone, 'Show your grown-up')).toBeVisible();
+});
+
 test('a lunchbox chosen tonight is recorded under tomorrow', async ({ openDevices }) => {
   const { phone, tablet } = await openDevices({ savedMenus: [LUNCHBOX], subscription: 'active' });
   await openMenuActions(phone, 'Lunchbox');

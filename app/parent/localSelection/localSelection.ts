@@ -13,7 +13,10 @@ import { getCurrentMenu, storeSentMenu } from '../menus/sentMenus';
 import type { ParentClient } from '../parentClient';
 import { LOCAL_SELECTION } from './localSelectionState';
 
-/** Starts choosing from a saved menu or a draft. If it is the current menu, it is the same meal. */
+/**
+ * Starts choosing from a saved menu or a draft. If it is the current menu, it is the same meal.
+ * An outdated copy of it on the tablet or in the outbox is taken back.
+ */
 export async function startLocalSelection(
   client: ParentClient,
   content: MenuContent,
@@ -25,11 +28,16 @@ export async function startLocalSelection(
   const menu = composeMenu(store, content, mealDay, now);
   if (!menu) return 'empty';
   const currentMenu = getCurrentMenu(store, now)?.menu;
-  if (currentMenu && isSameOffer({ ...currentMenu, unavailableFoodIds: [] }, menu)) {
+  if (currentMenu && isSameMeal(currentMenu, menu)) {
     await startLocalAttempt(client, currentMenu, draftId);
-  } else {
-    await store.write((transaction) => showMenu(transaction, menu, draftId));
+    return 'started';
   }
+  await store.write((transaction) => {
+    showMenu(transaction, menu, draftId);
+    if (currentMenu && hasSameSource(currentMenu, menu)) {
+      queueCancel(transaction, currentMenu.id, now);
+    }
+  });
   return 'started';
 }
 
@@ -90,4 +98,18 @@ function showMenu(transaction: Transaction, menu: Menu, draftId?: string): void 
     isSubmitted: false,
     draftId,
   });
+}
+
+/** A menu that was sent for tomorrow stays tomorrow's meal when it is chosen on the phone tonight. */
+function isSameMeal(currentMenu: Menu, menu: Menu): boolean {
+  const { mealDate } = menu;
+  return (
+    currentMenu.mealDate >= mealDate &&
+    isSameOffer({ ...currentMenu, mealDate, unavailableFoodIds: [] }, menu)
+  );
+}
+
+/** Menus share a section id only if they come from one saved menu or draft. */
+function hasSameSource(left: Menu, right: Menu): boolean {
+  return left.sections.some(({ id }) => right.sections.some((section) => section.id === id));
 }

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { REPEAT_TAP_WINDOW_MS } from '../../selection/repeatTap';
+import { useTimedFlag } from '../../selection/useTimedFlag';
 import { FoodPicker } from '../kitchen/FoodPicker';
 import { changeSection } from '../menus/editSections';
 import { NEW_DRAFT_ID } from '../menus/menuDraft';
@@ -16,11 +18,18 @@ export function MenuBuilderScreen({ route }: ScreenProps<'MenuBuilder'>): ReactE
 function MenuBuilder({ draftId }: { draftId: string }): ReactElement {
   const editor = useDraftEditor(draftId);
   const [pickerSectionId, setPickerSectionId] = useState<string | null>(null);
+  const [isInputBlocked, setIsInputBlocked] = useTimedFlag(REPEAT_TAP_WINDOW_MS);
   const pickerSection = editor.draft.sections.find(({ id }) => id === pickerSectionId);
 
   function openPicker(sectionId: string): void {
     Keyboard.dismiss();
     setPickerSectionId(sectionId);
+  }
+
+  /** Send appears where the picker's Done was, so a double tap must not reach it. */
+  function closePicker(): void {
+    setPickerSectionId(null);
+    setIsInputBlocked(true);
   }
 
   return (
@@ -42,9 +51,10 @@ function MenuBuilder({ draftId }: { draftId: string }): ReactElement {
               sections: changeSection(sections, pickerSection.id, { foodIds }),
             }))
           }
-          onClose={() => setPickerSectionId(null)}
+          onClose={closePicker}
         />
       )}
+      {isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </>
   );
 }

@@ -3,7 +3,13 @@ import * as v from 'valibot';
 import type { Reader } from '../../storage/definitions';
 import type { ParentClient } from '../parentClient';
 import { getUniqueTitle } from './menuDefaults';
-import { getDraftValue, NEW_DRAFT_ID, resolveDraft, type MenuDraft } from './menuDraft';
+import {
+  createDraft,
+  getDraftValue,
+  NEW_DRAFT_ID,
+  resolveDraft,
+  type MenuDraft,
+} from './menuDraft';
 import { MENU_TEMPLATES, MenuTemplateSchema, type MenuTemplate } from './menuTemplates';
 import { SLOT_LABELS } from './slotLabels';
 
@@ -22,7 +28,7 @@ export function saveMenu(
 ): Promise<MenuTemplate> {
   const now = services.clock.now();
   const id = draftId === NEW_DRAFT_ID ? createUuid() : draftId;
-  const { content } = resolveDraft(draft, now);
+  const { content, mealDay } = resolveDraft(draft, now);
   return store.write((transaction) => {
     const title =
       draft.title?.trim() ||
@@ -30,6 +36,11 @@ export function saveMenu(
     const template = v.parse(MenuTemplateSchema, { ...content, id, title, updatedAt: now });
     transaction.setRecord(MENU_TEMPLATES, template);
     transaction.setValue(getDraftValue(draftId), null);
+    // A saved menu has no date, but a Send straight after saving must still be for the chosen day.
+    if (mealDay === 'tomorrow') {
+      const { mealDate } = draft;
+      transaction.setValue(getDraftValue(id), { ...createDraft(template), mealDate });
+    }
     return template;
   });
 }
