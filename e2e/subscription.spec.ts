@@ -20,7 +20,7 @@ async function addPeasFromLibrary({ page }: BrowserDevice) {
   await page.getByRole('tab', { name: 'Kitchen' }).click();
   await page.getByRole('button', { name: 'Add from library' }).click();
   await page.getByLabel('Search the library').fill('peas');
-  await page.getByLabel('Peas', { exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Peas', exact: true }).click();
 }
 
 /** Waits for the screen with expectedText, then checks all of its roles, labels and text. */
@@ -105,4 +105,18 @@ test('no tablet screen has a price, a purchase or a link', async ({
   await expectNoCommerce(tablet, 'Menu put away');
 
   expect(await tablet.evaluateServices(({ billing }) => billing.getRequestCount())).toBe(0);
+});
+
+test.describe('preview panel', () => {
+  test.use({ viewport: { width: 1440, height: 900 }, isMobile: false });
+
+  test('Expired ends the demo family’s trial', async ({ page }) => {
+    await page.goto('/');
+    const trialBanner = page.frameLocator('iframe[name="phone"]').getByText('Free trial ends');
+    await trialBanner.waitFor({ timeout: 60_000 });
+
+    await page.getByRole('button', { name: 'Expired' }).click();
+
+    await expect(trialBanner).toBeHidden();
+  });
 });
