@@ -62,8 +62,9 @@ export function saveLocalSelections(
 ): Promise<void> {
   return store.write((transaction) => {
     const state = transaction.getValue(LOCAL_SELECTION);
-    if (state && !state.isSubmitted)
+    if (state && !state.isSubmitted) {
       transaction.setValue(LOCAL_SELECTION, { ...state, selections });
+    }
   });
 }
 

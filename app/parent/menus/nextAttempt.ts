@@ -20,8 +20,10 @@ export function createNextAttempt(reader: Reader, menu: Menu, now: number): Menu
     ...getQueuedEntries(reader, 'sendMenu').map(({ operation }) => operation.menu),
   ].filter((attempt) => attempt.mealId === mealId);
 
-  const attemptNumbers = attempts.map((attempt) => attempt.attemptNumber);
-  const attemptNumber = Math.max(...attemptNumbers, tombstone?.attempt.attemptNumber ?? 0) + 1;
+  const knownAttempts = tombstone ? [...attempts, tombstone.attempt] : attempts;
+  const attemptNumber = Math.max(...knownAttempts.map((attempt) => attempt.attemptNumber)) + 1;
+  // sentAt orders the attempts, so it must increase even if this phone's clock is behind.
+  const sentAt = Math.max(now, ...knownAttempts.map((attempt) => attempt.sentAt + 1));
   const unavailableFoodIds = [
     ...new Set(attempts.flatMap((attempt) => attempt.unavailableFoodIds)),
   ];
@@ -35,7 +37,7 @@ export function createNextAttempt(reader: Reader, menu: Menu, now: number): Menu
     ...menu,
     id: createUuid(),
     attemptNumber,
-    sentAt: now,
+    sentAt,
     unavailableFoodIds,
     initialSelections,
   };
