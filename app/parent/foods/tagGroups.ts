@@ -34,7 +34,9 @@ export function getGroupTags(food: FoodTags, groupId: TagGroup['id']): readonly 
 }
 
 export function getFoodTags(food: FoodTags): Tag[] {
-  return TAG_GROUPS.flatMap((group) => getGroupTags(food, group.id));
+  return [...food.textures, food.temperature, ...food.flavors, food.color].filter(
+    (tag) => tag !== null,
+  );
 }
 
 export function toggleTag(tags: readonly Tag[], tag: Tag): Tag[] {

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, listFruitIds, pressControl, renderKitchen } from '../../../test/kitchenActions';
+import { pressButton } from '../../../test/pressButton';
 
 async function renderFilledForm(setup) {
   const { phone } = await renderKitchen(setup);
-  await pressControl('button', 'Custom food');
+  await pressButton('Custom food');
   await enterText('Name', 'Kugel');
   return phone.services;
 }
 
 async function renderToastForm(setup = { foods: ['toast'] }) {
   await renderKitchen(setup);
-  await pressControl('button', 'Toast');
-  await pressControl('button', /Edit food/);
+  await pressButton('Toast');
+  await pressButton(/Edit food/);
 }
 
 describe('a custom food', () => {
@@ -20,9 +21,9 @@ describe('a custom food', () => {
     await pressControl('checkbox', /^Chewy/);
     await pressControl('checkbox', 'Sweet');
 
-    await pressControl('button', 'Add to kitchen');
+    await pressButton('Add to kitchen');
 
-    await pressControl('button', 'Kugel');
+    await pressButton('Kugel');
     expect(await screen.findByText('Chewy, Sweet')).toBeOnTheScreen();
   });
 
@@ -30,7 +31,7 @@ describe('a custom food', () => {
     await renderFilledForm();
     await enterText('Name', '  ');
 
-    await pressControl('button', 'Add to kitchen');
+    await pressButton('Add to kitchen');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Type a name for this food.');
   });
@@ -38,9 +39,9 @@ describe('a custom food', () => {
   test('keeps its form through Subscription when it is food 21', async () => {
     await renderFilledForm({ foods: listFruitIds(20) });
 
-    await pressControl('button', 'Add to kitchen');
+    await pressButton('Add to kitchen');
     await screen.findByRole('heading', { name: 'See the whole picture' });
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Kugel');
   });
@@ -49,7 +50,7 @@ describe('a custom food', () => {
     const { databases } = await renderFilledForm();
     databases.setFailingOperations(['write']);
 
-    await pressControl('button', 'Add to kitchen');
+    await pressButton('Add to kitchen');
 
     expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kugel');
@@ -58,8 +59,8 @@ describe('a custom food', () => {
   test('is not discarded by Back without a question', async () => {
     await renderFilledForm();
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kugel');
   });
@@ -75,7 +76,7 @@ describe('the picture', () => {
     const { photoPicker } = await renderFilledForm();
     photoPicker.enqueueResult(result);
 
-    await pressControl('button', 'Camera');
+    await pressButton('Camera');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kugel');
@@ -84,8 +85,8 @@ describe('the picture', () => {
   test('can come from the library without any permission', async () => {
     const { photoPicker } = await renderFilledForm();
 
-    await pressControl('button', 'Library');
-    await pressControl('button', 'Pancakes');
+    await pressButton('Library');
+    await pressButton('Pancakes');
 
     expect(await screen.findByLabelText('Picture: from the library')).toBeOnTheScreen();
     expect(photoPicker.requestedSources).toEqual([]);
@@ -94,7 +95,7 @@ describe('the picture', () => {
   test('of a library food can go back to the original', async () => {
     await renderToastForm({ foods: [{ id: 'toast', image: { type: 'initials' } }] });
 
-    await pressControl('button', 'Use the original picture');
+    await pressButton('Use the original picture');
 
     expect(await screen.findByLabelText('Picture: from the library')).toBeOnTheScreen();
   });
@@ -106,9 +107,9 @@ describe('editing', () => {
     await enterText('Name', 'Triangles');
     await enterText('Brand and how to serve', 'No crusts');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
-    await pressControl('button', 'Triangles');
+    await pressButton('Triangles');
     expect(await screen.findByText('No crusts')).toBeOnTheScreen();
   });
 

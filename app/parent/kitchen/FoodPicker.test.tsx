@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { enterText, listFruitIds, pressControl } from '../../../test/kitchenActions';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createTestFamily } from '../../../test/testFamily';
 import { setOutOfStock } from './updateKitchenFood';
 
 async function renderPicker({ phone }) {
   await renderApp(phone);
-  await pressControl('button', 'New menu');
-  await pressControl('button', 'Add foods to Main');
+  await pressButton('New menu');
+  await pressButton('Add foods to Main');
 }
 
 test('a thirteenth food is not picked', async () => {
@@ -45,9 +46,9 @@ test('adding a custom food keeps the picks', async () => {
   await renderPicker(await createTestFamily({ foods: ['milk', 'toast'] }));
   await pressControl('checkbox', 'Toast');
 
-  await pressControl('button', 'Custom food');
+  await pressButton('Custom food');
   await enterText('Name', 'Ziti');
-  await pressControl('button', 'Add to kitchen');
+  await pressButton('Add to kitchen');
 
   expect(await screen.findByRole('checkbox', { name: 'Toast' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Ziti' })).toBeOnTheScreen();

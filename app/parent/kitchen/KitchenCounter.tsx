@@ -12,7 +12,7 @@ export function KitchenCounter(): ReactElement {
   const { isSubscribed, kitchenLimit } = useAccess();
   const count = isSubscribed ? formatFoodCount(itemCount) : `${itemCount} of ${kitchenLimit} foods`;
   return (
-    <View accessible role="img" aria-label={`${count} in your kitchen`}>
+    <View accessible role="group" aria-label={`${count} in your kitchen`}>
       <Badge
         label={isSubscribed ? count : `${itemCount}/${kitchenLimit}`}
         tone={itemCount > kitchenLimit ? 'notice' : 'accent'}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, listFruitIds, pressControl, renderKitchen } from '../../../test/kitchenActions';
+import { pressButton } from '../../../test/pressButton';
 
 const savedMenus = ['Dinner', 'Lunchbox'].map((title) => ({
   title,
@@ -33,19 +34,19 @@ test('after expiry the food added 21st is shown as over the limit', async () => 
 
 test('a food that is out for now is marked on its tile', async () => {
   await renderKitchen({ foods: ['toast'] });
-  await pressControl('button', 'Toast');
+  await pressButton('Toast');
 
   await pressControl('switch', /Out for now/);
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: /Out for now/ })).toHaveTextContent(/Toast/);
 });
 
 test('a food is removed from its sheet without a swipe', async () => {
   await renderKitchen({ foods: ['toast', 'peas'] });
-  await pressControl('button', 'Toast');
+  await pressButton('Toast');
 
-  await pressControl('button', 'Remove from kitchen');
+  await pressButton('Remove from kitchen');
 
   expect(await screen.findByText('Toast removed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Toast' })).toBeNull();
@@ -53,9 +54,9 @@ test('a food is removed from its sheet without a swipe', async () => {
 
 test('the warning before a removal names the saved menus that hold the food', async () => {
   await renderKitchen({ savedMenus });
-  await pressControl('button', 'Toast');
+  await pressButton('Toast');
 
-  await pressControl('button', 'Remove from kitchen');
+  await pressButton('Remove from kitchen');
 
   expect(await screen.findByRole('heading', { name: 'Remove Toast?' })).toBeOnTheScreen();
   expect(screen.getByText('Dinner')).toBeOnTheScreen();
@@ -64,10 +65,10 @@ test('the warning before a removal names the saved menus that hold the food', as
 
 test('a removal that cannot be saved is reported and keeps the food', async () => {
   const { phone } = await renderKitchen({ foods: ['toast'] });
-  await pressControl('button', 'Toast');
+  await pressButton('Toast');
   phone.services.databases.setFailingOperations(['write']);
 
-  await pressControl('button', 'Remove from kitchen');
+  await pressButton('Remove from kitchen');
 
   expect(await screen.findByText(/couldn’t be removed/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Toast' })).toBeOnTheScreen();
@@ -77,7 +78,7 @@ test('a search with no result in the kitchen continues in the library', async ()
   await renderKitchen({ foods: ['toast'] });
   await enterText('Search your foods', 'fish fingers');
 
-  await pressControl('button', 'Find it in the library');
+  await pressButton('Find it in the library');
 
   expect(await screen.findByRole('checkbox', { name: 'Fish sticks' })).toBeOnTheScreen();
 });
@@ -86,7 +87,7 @@ test('a search with no result offers to create that food', async () => {
   await renderKitchen({ foods: ['toast'] });
   await enterText('Search your foods', ' kugel ');
 
-  await pressControl('button', 'Create “kugel”');
+  await pressButton('Create “kugel”');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Kugel');
 });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, listFruitIds, pressControl, renderKitchen } from '../../../test/kitchenActions';
+import { pressButton } from '../../../test/pressButton';
 
 async function renderLibrary(setup) {
   await renderKitchen(setup);
-  await pressControl('button', 'Add from library');
+  await pressButton('Add from library');
 }
 
 test('only the foods that are in the kitchen are checked', async () => {
@@ -16,7 +17,7 @@ test('a tapped food appears in the kitchen', async () => {
   await renderLibrary();
 
   await pressControl('checkbox', 'Toast');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Toast' })).toBeOnTheScreen();
 });

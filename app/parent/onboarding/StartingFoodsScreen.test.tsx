@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listFruitIds, pressControl } from '../../../test/kitchenActions';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createTestFamily } from '../../../test/testFamily';
 
@@ -13,7 +14,7 @@ test('the picked foods are in the kitchen after Continue', async () => {
   await pressControl('checkbox', 'Chicken nuggets');
   await pressControl('checkbox', 'Plain pasta');
 
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
   await pressControl('tab', 'Kitchen');
   expect(await screen.findByRole('button', { name: 'Chicken nuggets' })).toBeOnTheScreen();
@@ -23,7 +24,7 @@ test('the picked foods are in the kitchen after Continue', async () => {
 test('skipping opens Home', async () => {
   await renderStartingFoods();
 
-  await pressControl('button', 'Skip for now');
+  await pressButton('Skip for now');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
