@@ -1,7 +1,7 @@
 import { PushTokenRequestSchema } from '@child-meal-menu/contracts/device';
 import type { FastifyInstance } from 'fastify';
 import { allowCallers, getDevice, getFamilyDevice } from '../auth/accessControl';
-import { writeToFamily } from '../family/familyWrite';
+import { writeAsDevice } from '../family/familyWrite';
 import { ACKNOWLEDGEMENT } from '../http/acknowledgement';
 import { parseInput, parsePathId } from '../http/parseInput';
 import type { ServerContext } from '../ServerContext';
@@ -15,8 +15,8 @@ export function registerDeviceRoutes(server: FastifyInstance, context: ServerCon
     if (caller.familyId === null && deviceId === caller.id) {
       await revokeDeviceWithoutFamily(context, deviceId);
     } else {
-      const { familyId } = getFamilyDevice(request);
-      await writeToFamily(context, familyId, (write) => revokeDevice(write, deviceId));
+      const device = getFamilyDevice(request);
+      await writeAsDevice(context, device, (write) => revokeDevice(write, deviceId));
     }
     return ACKNOWLEDGEMENT;
   });

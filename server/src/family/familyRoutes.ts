@@ -11,7 +11,7 @@ import { parseInput } from '../http/parseInput';
 import type { ServerContext } from '../ServerContext';
 import { createFamily } from './createFamily';
 import { deleteAccount } from './deleteAccount';
-import { writeToFamily } from './familyWrite';
+import { writeAsDevice } from './familyWrite';
 import { updateEntitlement, updateFamily } from './updateFamily';
 
 export function registerFamilyRoutes(server: FastifyInstance, context: ServerContext): void {
@@ -26,7 +26,7 @@ export function registerFamilyRoutes(server: FastifyInstance, context: ServerCon
   server.patch('/family', allowCallers('parent'), async (request) => {
     const device = getFamilyDevice(request);
     const body = parseInput(UpdateFamilyRequestSchema, request.body);
-    await writeToFamily(context, device.familyId, (write) => updateFamily(write, device.id, body));
+    await writeAsDevice(context, device, (write) => updateFamily(write, device.id, body));
     return ACKNOWLEDGEMENT;
   });
 
@@ -36,9 +36,9 @@ export function registerFamilyRoutes(server: FastifyInstance, context: ServerCon
   });
 
   server.put('/entitlement', allowCallers('parent'), async (request) => {
-    const { familyId } = getFamilyDevice(request);
+    const device = getFamilyDevice(request);
     const entitlement = parseInput(EntitlementSchema, request.body);
-    await writeToFamily(context, familyId, (write) => updateEntitlement(write, entitlement));
+    await writeAsDevice(context, device, (write) => updateEntitlement(write, entitlement));
     return ACKNOWLEDGEMENT;
   });
 }

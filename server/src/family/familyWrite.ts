@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { createRevokedError } from '../auth/authenticate';
+import { createRevokedError, type FamilyDevice } from '../auth/authenticate';
 import type { Database } from '../database/Database';
 import type { Dependencies } from '../Dependencies';
 import { FAMILY_CHANGED_CHANNEL } from '../events/channels';
@@ -25,6 +25,23 @@ export function writeToFamily<Result>(
       throw createRevokedError();
     }
     return applyChanges({ transaction, familyId, revision, now: clock.now() });
+  });
+}
+
+/** Like writeToFamily, but refuses a device that was revoked after its request was authorized. */
+export function writeAsDevice<Result>(
+  dependencies: Dependencies,
+  device: FamilyDevice,
+  applyChanges: (write: FamilyWrite) => Promise<Result>,
+): Promise<Result> {
+  return writeToFamily(dependencies, device.familyId, async (write) => {
+    await write.transaction
+      .selectFrom('devices')
+      .select('id')
+      .where('id', '=', device.id)
+      .where('revoked_at', 'is', null)
+      .executeTakeFirstOrThrow(() => createRevokedError());
+    return applyChanges(write);
   });
 }
 

@@ -4,7 +4,7 @@ import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import path from 'node:path';
 import * as v from 'valibot';
 import { allowCallers, getFamilyDevice } from '../auth/accessControl';
-import { writeToFamily } from '../family/familyWrite';
+import { writeAsDevice } from '../family/familyWrite';
 import { ACKNOWLEDGEMENT } from '../http/acknowledgement';
 import { parseInput, parsePathId } from '../http/parseInput';
 import { PUBLIC_CACHE_CONTROL, sendFile } from '../http/sendFile';
@@ -30,10 +30,10 @@ export function registerImageRoutes(server: FastifyInstance, context: ServerCont
   );
 
   server.put('/images/:id', UPLOAD_OPTIONS, async (request) => {
-    const { familyId } = getFamilyDevice(request);
+    const device = getFamilyDevice(request);
     const photoId = parsePathId(request);
     const content = await encodePhoto(request.body);
-    await writeToFamily(context, familyId, (write) => savePhoto(write, config, photoId, content));
+    await writeAsDevice(context, device, (write) => savePhoto(write, config, photoId, content));
     return ACKNOWLEDGEMENT;
   });
 

@@ -6,7 +6,7 @@ import {
 } from '@child-meal-menu/contracts/sentMenu';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { allowCallers, getFamilyDevice } from '../auth/accessControl';
-import { writeToFamily } from '../family/familyWrite';
+import { writeAsDevice } from '../family/familyWrite';
 import { ACKNOWLEDGEMENT } from '../http/acknowledgement';
 import { createFieldError } from '../http/ApiError';
 import { parseInput, parsePathId } from '../http/parseInput';
@@ -18,10 +18,10 @@ import { submitChoice } from './submitChoice';
 
 export function registerMenuRoutes(server: FastifyInstance, context: ServerContext): void {
   server.put('/menus/:id', allowCallers('parent'), async (request) => {
-    const { id: deviceId, familyId } = getFamilyDevice(request);
+    const device = getFamilyDevice(request);
     const body = parseSendMenuRequest(request);
-    const pushCount = await writeToFamily(context, familyId, (write) =>
-      sendMenu(write, deviceId, body),
+    const pushCount = await writeAsDevice(context, device, (write) =>
+      sendMenu(write, device.id, body),
     );
     if (pushCount > 0) {
       context.pushJob.runInBackground();
@@ -30,25 +30,25 @@ export function registerMenuRoutes(server: FastifyInstance, context: ServerConte
   });
 
   server.post('/menus/:id/cancel', allowCallers('parent'), async (request) => {
-    const { id: deviceId, familyId } = getFamilyDevice(request);
+    const device = getFamilyDevice(request);
     const menuId = parsePathId(request);
     const body = parseInput(CancelMenuRequestSchema, request.body);
-    await writeToFamily(context, familyId, (write) => cancelMenu(write, deviceId, menuId, body));
+    await writeAsDevice(context, device, (write) => cancelMenu(write, device.id, menuId, body));
     return ACKNOWLEDGEMENT;
   });
 
   server.post('/menus/:id/open', allowCallers('child'), async (request) => {
-    const { familyId } = getFamilyDevice(request);
+    const device = getFamilyDevice(request);
     const menuId = parsePathId(request);
-    await writeToFamily(context, familyId, (write) => openMenu(write, menuId));
+    await writeAsDevice(context, device, (write) => openMenu(write, menuId));
     return ACKNOWLEDGEMENT;
   });
 
   server.put('/menus/:id/choice', allowCallers('child'), async (request) => {
-    const { familyId } = getFamilyDevice(request);
+    const device = getFamilyDevice(request);
     const menuId = parsePathId(request);
     const choice = parseInput(ChoiceSchema, request.body);
-    const pushCount = await writeToFamily(context, familyId, (write) =>
+    const pushCount = await writeAsDevice(context, device, (write) =>
       submitChoice(write, menuId, choice),
     );
     if (pushCount > 0) {

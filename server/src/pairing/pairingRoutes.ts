@@ -1,7 +1,7 @@
 import { PairCodeRequestSchema, PairRequestSchema } from '@child-meal-menu/contracts/pairing';
 import type { FastifyInstance } from 'fastify';
 import { allowCallers, getFamilyDevice } from '../auth/accessControl';
-import { writeToFamily } from '../family/familyWrite';
+import { writeAsDevice } from '../family/familyWrite';
 import { parseInput } from '../http/parseInput';
 import { enforceIpAddressLimit } from '../rateLimits/rateLimits';
 import type { ServerContext } from '../ServerContext';
@@ -12,7 +12,7 @@ export function registerPairingRoutes(server: FastifyInstance, context: ServerCo
   server.post('/pair-codes', allowCallers('parent'), (request) => {
     const device = getFamilyDevice(request);
     const { id } = parseInput(PairCodeRequestSchema, request.body);
-    return writeToFamily(context, device.familyId, (write) => createPairCode(write, device.id, id));
+    return writeAsDevice(context, device, (write) => createPairCode(write, device.id, id));
   });
 
   server.post('/pair', allowCallers('anyone'), async (request) => {
