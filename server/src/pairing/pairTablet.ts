@@ -1,6 +1,6 @@
 import type { PairRequest, PairResponse } from '@child-meal-menu/contracts/pairing';
 import type { DeviceIdentity } from '../auth/accessTokens';
-import { findDeviceByCredentials } from '../auth/authenticate';
+import { createRevokedError, findDeviceByCredentials } from '../auth/authenticate';
 import { revokeDevice } from '../devices/revokeDevice';
 import { saveDevice } from '../devices/saveDevice';
 import { writeToFamily, type FamilyWrite } from '../family/familyWrite';
@@ -35,6 +35,7 @@ async function joinFamily(context: ServerContext, request: PairRequest): Promise
     if (!(await redeemPairCode(write, request.code))) {
       return null;
     }
+    await rejectFamilyChange(write, request);
     await revokeOtherTablet(write, request.deviceId);
     await saveDevice(write.transaction, identifyTablet(request, familyId), request, write.now);
     return familyId;
@@ -48,6 +49,17 @@ async function findEarlierPairing(
 ): Promise<string | null> {
   const device = await findDeviceByCredentials(database, request);
   return device?.role === 'child' ? device.familyId : null;
+}
+
+/**
+ * Keeps a delayed request from moving a tablet out of the family that it has joined since.
+ * A tablet that is still waiting for the response repeats its request with new credentials.
+ */
+async function rejectFamilyChange(write: FamilyWrite, request: PairRequest): Promise<void> {
+  const device = await findDeviceByCredentials(write.transaction, request);
+  if (device && device.familyId !== write.familyId) {
+    throw createRevokedError();
+  }
 }
 
 async function revokeOtherTablet(write: FamilyWrite, deviceId: string): Promise<void> {

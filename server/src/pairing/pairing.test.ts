@@ -133,6 +133,15 @@ test('a delayed duplicate of a pairing does not revive an unpaired tablet', asyn
   expect(await parent.getDeviceIds('child')).toEqual([]);
 });
 
+test('a delayed request with the code of another family does not move a paired tablet', async () => {
+  const { parent, child } = await createPairedFamily(server);
+  const otherFamily = await createFamily(server);
+
+  await submitPairCode(server, child.credentials, await otherFamily.parent.createPairCode());
+
+  expect(await parent.getDeviceIds('child')).toEqual([child.id]);
+});
+
 test('a code entered with revoked credentials stays usable', async () => {
   const { parent, child } = await createPairedFamily(server);
   await parent.revokeDevice(child.id);
