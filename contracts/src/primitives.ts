@@ -3,7 +3,7 @@ import * as v from 'valibot';
 /** Lower-cased, because PostgreSQL returns a uuid column in lower case. */
 export const UuidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
-const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
+export const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 
 /** Milliseconds since the Unix epoch. */
 export const TimestampSchema = createIntegerSchema(0, MAX_TIMESTAMP_MS);

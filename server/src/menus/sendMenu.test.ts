@@ -121,6 +121,16 @@ test('between two phones, the Send that arrives last is active', async () => {
   expect(await child.getActiveMenu()).toEqual(lastMenu);
 });
 
+test('an attempt that arrives after a later one at its meal gets the latest sentAt', async () => {
+  const { parent, child, email } = await createPairedFamily(server);
+  const attempt = { mealId: randomUUID(), attemptNumber: 2 };
+  await (await signIn(server, email)).sendMenu(buildMenu({ ...attempt, sentAt: 2000 }));
+
+  await parent.sendMenu(buildMenu({ ...attempt, sentAt: 1000 }));
+
+  expect((await child.getActiveMenu()).sentAt).toBe(2001);
+});
+
 test('two phones that send at once leave one active menu', async () => {
   const { parent, email } = await createFamily(server);
   const phones = [parent, await signIn(server, email)];

@@ -1,4 +1,6 @@
 import { getPhotoIds } from '@child-meal-menu/contracts/food';
+import type { Menu } from '@child-meal-menu/contracts/menu';
+import { MAX_TIMESTAMP_MS } from '@child-meal-menu/contracts/primitives';
 import type { SendMenuRequest } from '@child-meal-menu/contracts/sentMenu';
 import { sql } from 'kysely';
 import type { FamilyWrite } from '../family/familyWrite';
@@ -25,7 +27,7 @@ export async function sendMenu(
       id: menu.id,
       sender_device_id: deviceId,
       sequence_number: sequenceNumber,
-      content: menu,
+      content: isNewest ? await orderAfterStoredAttempts(write, menu) : menu,
       photo_ids: photoIds,
       status: isNewest ? 'sent' : 'cancelled',
       revision: write.revision,
@@ -62,4 +64,27 @@ async function cancelReplacedMenu(
     select id from newest_send
   `.execute(transaction);
   return rows.length > 0;
+}
+
+/**
+ * A Plate holds the answer to the attempt with the latest sentAt. A Send that waited in an outbox
+ * while another phone reopened the same meal is answered last, so its sentAt must be the latest.
+ */
+async function orderAfterStoredAttempts(
+  { transaction, familyId }: FamilyWrite,
+  menu: Menu,
+): Promise<Menu> {
+  if (menu.attemptNumber === 1) {
+    return menu;
+  }
+  const attempts = await transaction
+    .selectFrom('menus')
+    .select(sql<number>`(content ->> 'sentAt')::bigint`.as('sentAt'))
+    .where('family_id', '=', familyId)
+    .where(sql`content ->> 'mealId'`, '=', menu.mealId)
+    .execute();
+  const latestSentAt = Math.max(...attempts.map(({ sentAt }) => sentAt));
+  return latestSentAt > menu.sentAt
+    ? { ...menu, sentAt: Math.min(latestSentAt + 1, MAX_TIMESTAMP_MS) }
+    : menu;
 }
