@@ -2,6 +2,7 @@ import type { ErrorCode } from '@child-meal-menu/contracts/errors';
 import type { Reader, Table, Value } from '../storage/definitions';
 import type { Store } from '../storage/store';
 import type { Transaction } from '../storage/transaction';
+import { MINUTE_MS } from '../time/durations';
 import { hasErrorCode } from './errors';
 
 /** A write that the server has not yet acknowledged. */
@@ -44,7 +45,12 @@ export function enqueueOperation<Operation>(
   operation: NoInfer<Operation>,
   now: number,
 ): void {
-  const sequenceNumber = transaction.getValue(LAST_SEQUENCE_NUMBER) + 1;
+  // Restoring a system backup rolls the counter back, and the server would take each Send for a
+  // delayed one. The time in minutes is a lower bound that no restore rolls back.
+  const sequenceNumber = Math.max(
+    transaction.getValue(LAST_SEQUENCE_NUMBER) + 1,
+    Math.floor(now / MINUTE_MS),
+  );
   transaction.setValue(LAST_SEQUENCE_NUMBER, sequenceNumber);
   transaction.setRecord(table, {
     id: String(sequenceNumber),

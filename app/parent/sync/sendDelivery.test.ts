@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { buildMenuContent } from '../../../dev/demo/seedKitchen';
 import { syncClients } from '../../../dev/demo/setUpFamily';
 import { waitForState } from '../../../dev/demo/waitForState';
 import { DINNER, getOpenMenuTitle, getStatusByTitle, sendTitledMenu } from '../../../test/meals';
+import { buildJpeg } from '../../../test/server/buildImage';
+import { waitUntil } from '../../../test/server/waitUntil';
 import { restartDevice } from '../../../test/testDevice';
 import { createTestFamily } from '../../../test/testFamily';
 import { OPEN_MENU } from '../../child/childState';
+import { VALUES_TABLE } from '../../storage/definitions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { cancelMenu } from '../menus/cancelMenu';
 import { confirmStaleSend, sendMenu } from '../menus/sendMenu';
@@ -154,4 +158,37 @@ test('a permanent error ends the Send and is kept for the parent to see', async 
     reader.getValue(REJECTED_OPERATION),
   );
   expect(rejection.errorCode).toBe('image_invalid');
+});
+
+test('a menu that is taken back while its photo uploads is not sent', async () => {
+  const image = { type: 'photo', photoId: randomUUID() };
+  const family = await createTestFamily({ foods: [{ id: 'toast', image }], savedMenus: [DINNER] });
+  const { network } = family.phone.services;
+  await family.parent.images.writeImage(image, await buildJpeg());
+  const releaseUpload = network.addFault({ effect: 'holdRequest', pathPattern: /^\/images/ });
+  await sendTitledMenu(family.parent, 'Dinner');
+  await waitUntil(() => network.requests.some(({ path }) => path.startsWith('/images')));
+  const { menu } = getCurrentMenu(family.parent.store, family.clock.now());
+
+  await cancelMenu(family.parent, menu.id);
+  releaseUpload();
+  await syncClients(family);
+
+  expect(network.requests).not.toContainEqual({ method: 'PUT', path: `/menus/${menu.id}` });
+});
+
+test('a phone whose storage was restored to an earlier state can still send', async () => {
+  const family = await createTestFamily({ sentMenu: DINNER });
+  const earlierValues = family.parent.store.getRecords(VALUES_TABLE);
+  await sendTitledMenu(family.parent, 'Before the restore');
+  await syncClients(family);
+  family.clock.advanceTime(HOUR_MS);
+  await family.parent.store.write((transaction) =>
+    earlierValues.forEach((record) => transaction.setRecord(VALUES_TABLE, record)),
+  );
+
+  await sendTitledMenu(family.parent, 'After the restore');
+  await syncClients(family);
+
+  expect(getOpenMenuTitle(family.child)).toBe('After the restore');
 });
