@@ -112,6 +112,19 @@ test('a locked keychain fails the load and keeps the session', async () => {
   expect(phone.runtime.getState().status).toBe('parent');
 });
 
+test('a load that failed in the background is retried in the foreground', async () => {
+  const { tablet } = await createTestFamily();
+  tablet.services.lifecycle.setForeground(false);
+  tablet.services.secureStorage.setLocked(true);
+  await restartDevice(tablet);
+
+  tablet.services.secureStorage.setLocked(false);
+  tablet.services.lifecycle.setForeground(true);
+
+  await waitForState(tablet.runtime, ({ status }) => status !== 'failed');
+  expect(tablet.runtime.getState().status).toBe('child');
+});
+
 test('a phone restored from a system backup, which has no secret, shows Welcome', async () => {
   const { phone } = await createTestFamily({ stage: 'signedIn' });
   phone.services.secureStorage.secrets.clear();

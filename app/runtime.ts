@@ -62,14 +62,22 @@ export function createRuntime(services: Services): Runtime {
     runSerially(loadSession).catch(handleFailure);
   }
 
+  function load(): Promise<void> {
+    return runSerially(async () => {
+      installation ??= await startInstallation(services, followSession);
+      await loadSession();
+    }).catch(handleFailure);
+  }
+
+  // A push can launch the app in the background while the keychain is still locked.
+  services.lifecycle.addForegroundListener((isForeground) => {
+    if (isForeground && getState().status === 'failed') void load();
+  });
+
   return {
     getState,
     addListener,
-    load: () =>
-      runSerially(async () => {
-        installation ??= await startInstallation(services, followSession);
-        await loadSession();
-      }).catch(handleFailure),
+    load,
     stop: () =>
       runSerially(async () => {
         await closeClient();
