@@ -41,8 +41,11 @@ export function fillKitchenItem(stored: KitchenItem, restored: KitchenItem): Kit
 }
 
 export function fillMenuTemplate(stored: MenuTemplate, restored: MenuTemplate): MenuTemplate {
-  const hasFoods = stored.sections.some((section) => section.foodIds.length > 0);
-  return hasFoods ? stored : { ...stored, sections: restored.sections };
+  const sections = stored.sections.map((section) => {
+    const foodIds = restored.sections.find(({ id }) => id === section.id)?.foodIds ?? [];
+    return section.foodIds.length > 0 ? section : { ...section, foodIds };
+  });
+  return { ...stored, sections };
 }
 
 function fillFood(stored: Food, restored: Food): Food {

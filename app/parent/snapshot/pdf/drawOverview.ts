@@ -16,9 +16,12 @@ import {
 import { STYLES, type TextStyle } from './textStyles';
 
 const PLATE_WIDTH = 82;
+/** Fits the three sentences on one line of A4, with a usual nickname. */
+const EXPLANATION_SIZE = 8.8;
 const CARD = { height: 48, gap: 8, padding: 11, radius: 10 };
-/** With more lines, the questions run on without their line breaks, so that page 1 holds the rest. */
+/** Longer questions are set smaller and without their line breaks, so that page 1 holds the rest. */
 const MAX_QUESTION_LINE_COUNT = 8;
+const LONG_QUESTIONS_STYLE = { ...STYLES.body, size: 8.5, lineHeight: 11 };
 
 /** Draws the top of page 1: title, totals, what the figures mean, and the parent's questions. */
 export function drawOverview(
@@ -94,7 +97,7 @@ function drawExplanation(layout: PageLayout, nickname: string): void {
   ];
   let x = left;
   for (const [sentence, baseStyle] of sentences) {
-    const style = { ...baseStyle, size: 8.8 };
+    const style = { ...baseStyle, size: EXPLANATION_SIZE };
     for (const line of typesetter.wrapText(sentence, style, layout.width)) {
       if (x > left && x + typesetter.measureText(line, style) > right) {
         x = left;
@@ -109,8 +112,11 @@ function drawExplanation(layout: PageLayout, nickname: string): void {
 
 function drawQuestions(layout: PageLayout, questions: string): void {
   const lineCount = layout.typesetter.wrapText(questions, STYLES.body, layout.width).length;
-  const text = lineCount > MAX_QUESTION_LINE_COUNT ? questions.replaceAll('\n', ' ') : questions;
   drawHeading(layout, 'Questions from the parent');
-  drawParagraph(layout, text, STYLES.body);
+  if (lineCount > MAX_QUESTION_LINE_COUNT) {
+    drawParagraph(layout, questions.replaceAll('\n', ' '), LONG_QUESTIONS_STYLE);
+  } else {
+    drawParagraph(layout, questions, STYLES.body);
+  }
   layout.y += SECTION_GAP;
 }

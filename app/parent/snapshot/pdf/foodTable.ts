@@ -17,12 +17,12 @@ const PICTURE_SIZE = 24;
 const NAME_INDENT = PICTURE_SIZE + 8;
 const ROW_PADDING = 3.5;
 const FOOTNOTE_HEIGHT = ROW_PADDING + STYLES.caption.lineHeight;
-const FIGURES_WIDTH = 240;
+const FIGURES_WIDTH = 246;
 
 /** Each column is right-aligned, rightOffset from the right margin. */
 const COLUMNS = [
-  { title: 'Offered', rightOffset: 200, style: STYLES.body },
-  { title: 'Chosen', rightOffset: 152, style: STYLES.bodyBold },
+  { title: 'Offered', rightOffset: 208, style: STYLES.body },
+  { title: 'Chosen', rightOffset: 160, style: STYLES.bodyBold },
   { title: 'Ate all or some', rightOffset: 76, style: STYLES.body },
   { title: 'Last chosen', rightOffset: 0, style: STYLES.body },
 ];
