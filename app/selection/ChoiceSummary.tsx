@@ -8,7 +8,7 @@ import { LINE_HEIGHT_RATIO } from './textFit';
 import { Tray, Well } from './Tray';
 import { useChildMetrics } from './useChildMetrics';
 import { useSafeAreaSize } from './useSafeAreaSize';
-import { useTileLayout, type TileLayout } from './useTileLayout';
+import { useTileLayouts, type TileLayout } from './useTileLayouts';
 
 const MAX_WELL_WIDTH = 260;
 /** With more foods than this the rims are thinner, to leave the space to the pictures. */
@@ -27,21 +27,20 @@ export function ChoiceSummary({ foods }: { foods: Food[] }): ReactElement {
   // At least two wells share a row, or the plate would be a column on a phone.
   const maxWellWidth = Math.min(MAX_WELL_WIDTH, Math.floor((area.width - rimWidth) / 2));
   const grid = getGridLayout(foods.length, area, rimWidth, maxWellWidth);
-  const getTileLayout = useTileLayout(foods, grid.tile);
+  const tileLayouts = useTileLayouts(foods, grid.tile);
   return (
     <Tray style={{ padding: gap, borderRadius: radius + rimWidth }}>
       <Grid
-        items={foods}
+        items={tileLayouts}
         columnCount={grid.columnCount}
         gap={rimWidth}
-        renderItem={(food) => <FoodWell key={food.id} food={food} layout={getTileLayout(food)} />}
+        renderItem={(layout) => <FoodWell key={layout.food.id} {...layout} />}
       />
     </Tray>
   );
 }
 
-function FoodWell({ food, layout }: { food: Food; layout: TileLayout }): ReactElement {
-  const { tile, padding, radius, picture, name } = layout;
+function FoodWell({ food, tile, padding, radius, picture, name }: TileLayout): ReactElement {
   return (
     <Well style={[tile, { gap: padding, borderRadius: radius }]}>
       <FoodPicture

@@ -1,5 +1,5 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { CheckMark } from '../ui/CheckMark';
 import { FoodPicture } from '../ui/FoodPicture';
@@ -9,20 +9,18 @@ import { FittedText } from './FittedText';
 import type { ToggleStatus } from './toggleFood';
 import { UnavailableLabel } from './UnavailableLabel';
 import { useShake } from './useShake';
-import type { TileLayout } from './useTileLayout';
+import type { TileLayout } from './useTileLayouts';
 
 interface Props {
-  food: Food;
   layout: TileLayout;
   isSelected: boolean;
   isUnavailable: boolean;
   isShakeEnabled: boolean;
-  onToggle(): ToggleStatus;
+  onToggle(food: Food): ToggleStatus;
   onHoldChange(isHeld: boolean): void;
 }
 
-export function MenuTile({
-  food,
+function Tile({
   layout,
   isSelected,
   isUnavailable,
@@ -32,10 +30,10 @@ export function MenuTile({
 }: Props): ReactElement {
   const { colors, shadow } = useTheme();
   const [shakeStyle, startShake] = useShake();
-  const { tile, padding, radius, picture } = layout;
+  const { food, tile, padding, radius, picture } = layout;
 
   function handlePress(): void {
-    if (onToggle() === 'limitReached' && isShakeEnabled) {
+    if (onToggle(food) === 'limitReached' && isShakeEnabled) {
       startShake();
     }
   }
@@ -77,6 +75,8 @@ export function MenuTile({
     </Animated.View>
   );
 }
+
+export const MenuTile = memo(Tile);
 
 function SelectionMark({ padding, radius }: Pick<TileLayout, 'padding' | 'radius'>): ReactElement {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import type { Section } from '@child-meal-menu/contracts/menu';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../ui/theme';
 import type { Size } from '../ui/useLayoutSize';
@@ -11,7 +11,7 @@ import { describePickLimit } from './pickLimit';
 import type { ToggleStatus } from './toggleFood';
 import { useChildMetrics } from './useChildMetrics';
 import type { ToggleSelection } from './useSelections';
-import { useTileLayout } from './useTileLayout';
+import { useTileLayouts } from './useTileLayouts';
 import { useTimedFlag } from './useTimedFlag';
 
 const OUTLINE_DURATION_MS = 1500;
@@ -42,17 +42,20 @@ function Page({
     { width: width - 2 * margin, height: height - gap - margin },
     gap,
   );
-  const getTileLayout = useTileLayout(section.foods, grid.tile);
+  const tileLayouts = useTileLayouts(section.foods, grid.tile);
   const [isOutlined, setIsOutlined] = useTimedFlag(OUTLINE_DURATION_MS);
 
-  function toggleTile(food: Food): ToggleStatus {
-    const status = onToggle(section, food);
-    setIsOutlined(status === 'limitReached' && isMotionReduced);
-    if (status === 'limitReached') {
-      AccessibilityInfo.announceForAccessibility(describePickLimit(section.pickLimit));
-    }
-    return status;
-  }
+  const toggleTile = useCallback(
+    (food: Food): ToggleStatus => {
+      const status = onToggle(section, food);
+      setIsOutlined(status === 'limitReached' && isMotionReduced);
+      if (status === 'limitReached') {
+        AccessibilityInfo.announceForAccessibility(describePickLimit(section.pickLimit));
+      }
+      return status;
+    },
+    [section, isMotionReduced, onToggle, setIsOutlined],
+  );
 
   const outlineOffset = gap * 0.8;
   const outline = {
@@ -69,18 +72,17 @@ function Page({
       <View role="group" aria-label={section.name}>
         {isOutlined && <View testID="full-section-outline" style={[styles.outline, outline]} />}
         <Grid
-          items={section.foods}
+          items={tileLayouts}
           columnCount={grid.columnCount}
           gap={gap}
-          renderItem={(food) => (
+          renderItem={(layout) => (
             <MenuTile
-              key={food.id}
-              food={food}
-              layout={getTileLayout(food)}
-              isSelected={selectedFoodIds.includes(food.id)}
-              isUnavailable={unavailableFoodIds.includes(food.id)}
+              key={layout.food.id}
+              layout={layout}
+              isSelected={selectedFoodIds.includes(layout.food.id)}
+              isUnavailable={unavailableFoodIds.includes(layout.food.id)}
               isShakeEnabled={!isMotionReduced}
-              onToggle={() => toggleTile(food)}
+              onToggle={toggleTile}
               onHoldChange={onHoldChange}
             />
           )}

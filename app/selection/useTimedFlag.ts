@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { getPeriodEnd } from '../time/period';
 import { useRenderAt } from '../time/useRenderAt';
@@ -9,5 +9,9 @@ export function useTimedFlag(durationMs: number): [boolean, (isSet: boolean) => 
   const [startedAt, setStartedAt] = useState<number | null>(null);
   const endsAt = getPeriodEnd(startedAt, durationMs, clock.now());
   useRenderAt(endsAt);
-  return [endsAt !== null, (isSet) => setStartedAt(isSet ? clock.now() : null)];
+  const setFlag = useCallback(
+    (isSet: boolean) => setStartedAt(isSet ? clock.now() : null),
+    [clock],
+  );
+  return [endsAt !== null, setFlag];
 }

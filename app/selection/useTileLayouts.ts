@@ -1,4 +1,5 @@
 import type { Food } from '@child-meal-menu/contracts/food';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Size } from '../ui/useLayoutSize';
 import { estimateLineCount, LINE_HEIGHT_RATIO } from './textFit';
@@ -12,6 +13,7 @@ const PREFERRED_LINE_WIDTH_EM = 8.8;
 const MIN_PREFERRED_FONT_SIZE = 13;
 
 export interface TileLayout {
+  food: Food;
   tile: Size;
   padding: number;
   radius: number;
@@ -19,32 +21,44 @@ export interface TileLayout {
   name: Size & { maxFontSize: number };
 }
 
-/**
- * Returns a function that divides tile between a food's picture and its name. The pictures of foods
- * line up, except that a very long name takes its extra lines from its own picture only.
- */
-export function useTileLayout(foods: Food[], tile: Size): (food: Food) => TileLayout {
+interface TileStyle {
+  radius: number;
+  fontSize: number;
+  fontScale: number;
+}
+
+/** Returns one layout for each of foods. They are memoized, so that a tap renders only its tile. */
+export function useTileLayouts(foods: Food[], { width, height }: Size): TileLayout[] {
   const { radius, fontSizes } = useChildMetrics();
   const { fontScale } = useWindowDimensions();
+  return useMemo(
+    () => getTileLayouts(foods, { width, height }, { radius, fontSize: fontSizes.name, fontScale }),
+    [foods, width, height, radius, fontSizes.name, fontScale],
+  );
+}
+
+/** The pictures line up, except that a very long name takes its extra lines from its own picture. */
+function getTileLayouts(foods: Food[], tile: Size, style: TileStyle): TileLayout[] {
   const padding = Math.min(MAX_PADDING, Math.ceil(tile.width / 26));
   const width = tile.width - 2 * padding;
   const preferredFontSize = Math.max(MIN_PREFERRED_FONT_SIZE, width / PREFERRED_LINE_WIDTH_EM);
-  const maxFontSize = Math.floor(Math.min(fontSizes.name, preferredFontSize) * fontScale);
+  const maxFontSize = Math.floor(Math.min(style.fontSize, preferredFontSize) * style.fontScale);
   const countLines = (food: Food): number => estimateLineCount(food.name, maxFontSize, width);
   const sharedLineCounts = foods.map(countLines).filter((count) => count <= MAX_SHARED_LINE_COUNT);
 
-  return (food) => {
+  return foods.map((food) => {
     const lineCount = Math.max(countLines(food), ...sharedLineCounts);
     const height = Math.min(
       lineCount * maxFontSize * LINE_HEIGHT_RATIO,
       tile.height * MAX_NAME_HEIGHT_RATIO,
     );
     return {
+      food,
       tile,
       padding,
-      radius: Math.min(radius, tile.width / 6),
+      radius: Math.min(style.radius, tile.width / 6),
       picture: { width, height: tile.height - height - 3.25 * padding },
       name: { width, height, maxFontSize },
     };
-  };
+  });
 }
