@@ -66,6 +66,9 @@ export async function openChildClient(
 }
 
 async function pullActiveMenu({ api, store, services }: DeviceResources): Promise<void> {
+  const { clock, lifecycle } = services;
+  // The response to a background request can arrive after a suspension, when it is outdated.
+  const wasForeground = lifecycle.isForeground();
   const response = await api.requestJson(
     { method: 'GET', path: '/sync?sinceRevision=0' },
     ChildSyncResponseSchema,
@@ -73,7 +76,7 @@ async function pullActiveMenu({ api, store, services }: DeviceResources): Promis
   await store.write((transaction) => {
     transaction.setValue(RECEIVED_MENU, response.activeMenu);
     transaction.setValue(IS_SPEECH_ENABLED, response.isSpeechEnabled);
-    if (services.lifecycle.isForeground()) presentReceivedMenu(transaction, services.clock.now());
+    if (wasForeground && lifecycle.isForeground()) presentReceivedMenu(transaction, clock.now());
   });
 }
 
