@@ -3,7 +3,7 @@ import type { FamilySetup } from './FamilySetup';
 export const DEMO_FAMILY: FamilySetup = {
   nickname: 'Sam',
   subscription: 'trial',
-  generatedPlates: { count: 170, dayCount: 95, seed: 3 },
+  generatedPlates: { count: 170, dayCount: 100, seed: 63 },
   foods: [
     { id: 'chicken-nuggets', servingNote: 'Blue bag, oven, no sauce' },
     { id: 'cheese-pizza', servingNote: 'Thin crust, cut in squares' },

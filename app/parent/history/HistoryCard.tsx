@@ -24,7 +24,9 @@ export const HistoryCard = memo(function HistoryCard({ plate }: { plate: Plate }
       onPress={() => navigation.navigate('PlateDetail', getPlateKey(plate))}
     >
       <View style={styles.header}>
-        <Text variant="rowTitle">{getMealName(plate)}</Text>
+        <Text variant="rowTitle" style={styles.title}>
+          {getMealName(plate)}
+        </Text>
         <View style={styles.time}>
           <Text variant="caption" color="textSecondary">
             {formatPlateTime(plate)}
@@ -53,6 +55,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  // With large text, the time wraps before a word of the title breaks.
+  title: { flex: 1, minWidth: '58%' },
   time: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: -SPACING.xs },
   note: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { getRangeEndingOn } from '../../time/dateRange';
 import { Button } from '../../ui/Button';
 import { LoadingState } from '../../ui/LoadingState';
@@ -23,6 +24,8 @@ import { RatesSection } from './RatesSection';
 import { WeeklySection } from './WeeklySection';
 
 const DEFAULT_DAY_COUNT = 30;
+/** In a shorter window, a fixed button would leave too little room for the charts. */
+const MIN_HEIGHT_WITH_FOOTER = 640;
 
 export function InsightsScreen(): ReactElement {
   const { isSubscribed } = useAccess();
@@ -38,6 +41,8 @@ function UnlockedInsights(): ReactElement {
   const { store } = useParentClient();
   const navigation = useParentNavigation();
   const today = useToday();
+  const { height, fontScale } = useWindowDimensions();
+  const hasFooter = height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
   const [selection, setSelection] = useState<RangeSelection>(DEFAULT_DAY_COUNT);
   const range = useMemo(
     () => (typeof selection === 'number' ? getRangeEndingOn(today, selection) : selection),
@@ -45,6 +50,14 @@ function UnlockedInsights(): ReactElement {
   );
   const query = useJournalQuery(useCallback(() => loadInsights(store, range), [store, range]));
   const insights = query.result;
+  const hasPlates = !query.hasFailed && insights !== undefined && insights.plateCount > 0;
+  const snapshotButton = hasPlates && (
+    <Button
+      label="Create Snapshot"
+      icon={FileText}
+      onPress={() => navigation.navigate('Snapshot', range)}
+    />
+  );
 
   function renderContent(): ReactElement {
     if (query.hasFailed) return <JournalError onRetry={query.retry} />;
@@ -57,6 +70,7 @@ function UnlockedInsights(): ReactElement {
         </Text>
         <RatesSection rates={insights.rates} />
         <MostChosenSection foods={insights.foods} />
+        {!hasFooter && snapshotButton}
         <WeeklySection rates={insights.rates} />
         <ChangesSection changes={insights} />
         <Text variant="caption" color="textSecondary" align="center">
@@ -66,16 +80,8 @@ function UnlockedInsights(): ReactElement {
     );
   }
 
-  const hasPlates = !query.hasFailed && insights !== undefined && insights.plateCount > 0;
-  const footer = hasPlates && (
-    <Button
-      label="Create Snapshot"
-      icon={FileText}
-      onPress={() => navigation.navigate('Snapshot', range)}
-    />
-  );
   return (
-    <Screen header={<TabHeader title="Insights" />} footer={footer}>
+    <Screen header={<TabHeader title="Insights" />} footer={hasFooter && snapshotButton}>
       <RangePicker selection={selection} range={range} today={today} onChange={setSelection} />
       {renderContent()}
     </Screen>

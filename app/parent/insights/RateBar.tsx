@@ -33,12 +33,13 @@ export function RateBar({ label, rate, onPress }: Props): ReactElement {
       )}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.row}>
       {content}

@@ -64,7 +64,7 @@ export function WeeklySection({ rates }: { rates: TagRates }): ReactElement | nu
         <Card>
           <WeeklyChart rate={rate} />
           <Text variant="caption" color="textSecondary">
-            Each dot is the rate for the week that ends on that day.
+            Each dot is one week, dated by its last day.
             {pointCount < weeks.length &&
               ` A week with fewer than ${MIN_RATE_PLATE_COUNT} such menus has no dot.`}
           </Text>

@@ -40,7 +40,8 @@ export function recordChoice(
 /** A late Choice stays until the parent dismisses it, because the child was told that it was sent. */
 function removeExpiredHomeEntries(transaction: Transaction, now: number): void {
   for (const entry of transaction.getRecords(HOME_ENTRIES)) {
-    if (!entry.isLate && isMenuExpired(entry, now))
+    if (!entry.isLate && isMenuExpired(entry, now)) {
       transaction.deleteRecord(HOME_ENTRIES, entry.id);
+    }
   }
 }
