@@ -8,7 +8,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-community/(datetimepicker|netinfo)',
   '@react-native-documents/picker',
   '@react-native-firebase',
-  'react-native-(bootsplash|iap|image-picker|keychain|pager-view|share)',
+  'react-native-(bootsplash|iap|image-picker|keychain|pager-view|permissions|share)',
 ];
 
 /** @type {import('dependency-cruiser').IConfiguration} */

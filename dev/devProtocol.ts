@@ -1,3 +1,5 @@
+export const DEFAULT_DEV_PORT = 5210;
+
 /** The WebSocket on which the dev server publishes DevState and receives DevCommand. */
 export const DEV_SOCKET_PATH = '/dev/socket';
 export const PREVIEW_BASE_PATH = '/preview/';

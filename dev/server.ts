@@ -1,9 +1,8 @@
 import { createServer as createHttpServer } from 'node:http';
 import { resolve } from 'node:path';
 import { createDevDatabase } from './devDatabase';
+import { DEFAULT_DEV_PORT } from './devProtocol';
 import { startDevServer } from './startDevServer';
-
-const DEFAULT_PORT = 5210;
 
 async function startPreview(): Promise<void> {
   const databaseUrl = await createDevDatabase();
@@ -16,7 +15,8 @@ async function startPreview(): Promise<void> {
   });
   const { url } = await startDevServer({
     httpServer,
-    port: Number(process.env.PORT ?? DEFAULT_PORT),
+    host: process.env.DEV_HOST,
+    port: Number(process.env.PORT ?? DEFAULT_DEV_PORT),
     databaseUrl,
     imageDirectory: resolve('.dev/images'),
     servePreview: vite.middlewares,

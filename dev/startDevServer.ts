@@ -8,11 +8,13 @@ import { buildServerConfig } from '../test/server/buildServerConfig';
 import { DEV_SOCKET_PATH, PREVIEW_BASE_PATH } from './devProtocol';
 import { createDevSocket, type ServerFakes } from './devSocket';
 
-const HOST = '127.0.0.1';
+const LOOPBACK_HOST = '127.0.0.1';
 const POOL_SIZE = 4;
 
 interface DevServerOptions {
   httpServer: Server;
+  /** The address to listen on. Loopback if absent or empty. */
+  host?: string;
   /** 0 picks a free port. */
   port: number;
   databaseUrl: string;
@@ -30,8 +32,9 @@ export interface DevServer extends ServerFakes {
 /** Serves the real API, with fake mail, push and clock, and the preview on one port. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { httpServer, databaseUrl, imageDirectory } = options;
-  await once(httpServer.listen(options.port, HOST), 'listening');
-  const url = `http://${HOST}:${(httpServer.address() as AddressInfo).port}`;
+  const host = options.host || LOOPBACK_HOST;
+  await once(httpServer.listen(options.port, host), 'listening');
+  const url = `http://${host}:${(httpServer.address() as AddressInfo).port}`;
 
   const database = createDatabase(databaseUrl, { poolSize: POOL_SIZE });
   await migrateDatabase(database);
