@@ -1,10 +1,15 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { CheckMark } from '../../ui/CheckMark';
 import { FoodPicture } from '../../ui/FoodPicture';
-import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 const PICTURE_SIZE = 60;
+/** Taller text, from a long note or a large text size, moves below the picture at full width. */
+const MAX_INLINE_TEXT_HEIGHT = 2 * PICTURE_SIZE;
 
 interface Props {
   food: Food;
@@ -13,15 +18,41 @@ interface Props {
 }
 
 export function FoodCheckbox({ food, isChecked, onPress }: Props): ReactElement {
+  const [isStacked, setIsStacked] = useState(false);
+
+  function checkTextHeight({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > MAX_INLINE_TEXT_HEIGHT) setIsStacked(true);
+  }
+
+  const texts = (
+    <View onLayout={checkTextHeight}>
+      <Text variant="rowTitle">{food.name}</Text>
+      {food.servingNote !== '' && (
+        <Text variant="caption" color="textSecondary">
+          {food.servingNote}
+        </Text>
+      )}
+    </View>
+  );
   return (
-    <ListRow
+    <Touchable
       role="checkbox"
       aria-checked={isChecked}
-      title={food.name}
-      subtitle={food.servingNote}
-      leading={<FoodPicture food={food} size={PICTURE_SIZE} />}
-      trailing={<CheckMark isChecked={isChecked} />}
-      onPress={onPress}
-    />
+      onPress={() => onPress()}
+      style={styles.checkbox}
+    >
+      <View style={styles.row}>
+        <FoodPicture food={food} size={PICTURE_SIZE} />
+        <View style={styles.middle}>{!isStacked && texts}</View>
+        <CheckMark isChecked={isChecked} />
+      </View>
+      {isStacked && texts}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  middle: { flex: 1 },
+});

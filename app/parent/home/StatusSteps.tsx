@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 
+const STEP_GAP = 6;
 const STEPS = ['Draft', 'Sent', 'Choosing', 'Done'] as const;
 export type StatusStep = (typeof STEPS)[number];
 
@@ -11,28 +12,42 @@ export function StatusSteps({ step }: { step: StatusStep }): ReactElement {
   const stepIndex = STEPS.indexOf(step);
   return (
     <View accessible role="img" aria-label={`Status: ${step}`} style={styles.steps}>
-      {STEPS.map((label, index) => (
-        <View key={label} style={styles.step}>
+      <View style={styles.bars}>
+        {STEPS.map((label, index) => (
           <View
+            key={label}
             style={[
               styles.bar,
               { backgroundColor: index <= stepIndex ? colors.accent : colors.border },
             ]}
           />
+        ))}
+      </View>
+      <View style={styles.labels}>
+        {STEPS.map((label) => (
           <Text
+            key={label}
             variant={label === step ? 'captionBold' : 'caption'}
             color={label === step ? 'accent' : 'textSecondary'}
+            style={styles.label}
           >
             {label}
           </Text>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  step: { flexGrow: 1, minWidth: '23%', gap: SPACING.xs },
-  bar: { height: 6, borderRadius: RADII.pill },
+  steps: { gap: SPACING.xs },
+  bars: { flexDirection: 'row', gap: STEP_GAP },
+  bar: { flex: 1, height: 6, borderRadius: RADII.pill },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
+  label: { minWidth: '23%' },
 });

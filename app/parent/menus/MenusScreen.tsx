@@ -30,11 +30,9 @@ export function MenusScreen(): ReactElement {
       </Screen>
     );
   }
-  const newMenuButton = (
-    <Button label="New menu" icon={Plus} variant="text" isCompact onPress={openBuilder} />
-  );
   return (
-    <Screen header={<TabHeader title="Menus" trailing={newMenuButton} />}>
+    <Screen header={<TabHeader title="Menus" />}>
+      <Button label="New menu" icon={Plus} isCompact onPress={openBuilder} />
       <MenuList menus={savedMenus} sender={sender} />
       <Text variant="caption" color="textSecondary" align="center">
         Tap a menu to edit it or see more ways to use it.
