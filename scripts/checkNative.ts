@@ -1,9 +1,10 @@
 /** Checks the iOS and Android release builds as far as that is possible without their SDKs. */
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import packageJson from '../package.json';
+import { compileBytecode } from './compileBytecode';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -18,11 +19,6 @@ interface IndexSourceMap {
 
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|e2e|server|catalog\/artwork)\/|node_modules\/(react-native-web|react-dom)\//;
-
-const HERMESC_PATH_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-};
 
 function runReactNative(commandArguments: string[]): string {
   return execFileSync('npx', ['react-native', ...commandArguments], {
@@ -74,10 +70,7 @@ function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
   ]);
   checkBundleSources(platform, `${bundlePath}.map`);
 
-  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATH_BY_HOST[process.platform]}`;
-  const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
-  const sizeMb = statSync(bytecodePath).size / 1_000_000;
+  const sizeMb = compileBytecode(bundlePath) / 1_000_000;
   console.log(`${platform}: ${sizeMb.toFixed(1)} MB of Hermes bytecode`);
 }
 

@@ -5,6 +5,7 @@ import { waitUntil } from './waitUntil';
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
 
 interface ServerProcess {
+  processId: number;
   /** Standard output and standard error so far. */
   getOutput(): string;
   waitForUrl(): Promise<string>;
@@ -40,6 +41,7 @@ export function spawnServer(environment: Record<string, string>): ServerProcess 
   const exitCode = once(child, 'close').then(([code]) => code);
 
   return {
+    processId: child.pid,
     getOutput: () => output,
     waitForExitCode: () => exitCode,
     async waitForUrl() {
