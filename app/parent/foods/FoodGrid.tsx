@@ -7,7 +7,8 @@ import { SPACING } from '../../ui/theme';
 import { useContentWidth } from '../../ui/useContentWidth';
 import type { FoodQuery } from './foodSearch';
 
-const PREFERRED_COLUMN_WIDTH = 112;
+/** Fits the longest word of a library name at the default text size. */
+const MIN_COLUMN_WIDTH = 104;
 const MIN_COLUMN_COUNT = 2;
 const CELL_PADDING = 5;
 
@@ -28,8 +29,8 @@ interface Props {
 /** A virtualized grid for a Screen with the list layout. Larger text gets fewer columns. */
 export function FoodGrid({ items, query, renderTile, header, emptyState }: Props): ReactElement {
   const listRef = useRef<FlashListRef<GridItem>>(null);
-  const columnWidth = PREFERRED_COLUMN_WIDTH * useWindowDimensions().fontScale;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(useContentWidth() / columnWidth));
+  const columnWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(useContentWidth() / columnWidth));
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

@@ -1,9 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
 import { Icon } from '../../ui/Icon';
-import { RADII, useTheme } from '../../ui/theme';
+import { RADII, SPACING, useTheme } from '../../ui/theme';
 
 interface Props {
   onRemove(): void;
@@ -18,11 +19,15 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      childrenContainerStyle={{ backgroundColor: colors.background }}
-      renderRightActions={() => (
-        <View style={[styles.action, { backgroundColor: colors.destructiveContainer }]}>
+      renderRightActions={(progress) => (
+        <Animated.View
+          style={[
+            styles.action,
+            { backgroundColor: colors.destructiveContainer, opacity: progress },
+          ]}
+        >
           <Icon icon={Trash} size={28} color="destructive" />
-        </View>
+        </Animated.View>
       )}
       onSwipeableWillOpen={() => {
         // The grid reuses this cell for another food, and a warning may cancel the removal.
@@ -40,8 +45,9 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: 1,
     alignSelf: 'flex-start',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'center',
+    paddingRight: SPACING.lg,
     borderRadius: RADII.card,
   },
 });
