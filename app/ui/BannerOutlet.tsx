@@ -43,6 +43,8 @@ function BannerView({ message, onUndo, onHide }: Banner & { onHide(): void }): R
       </Text>
       {onUndo && (
         <Touchable
+          // Toast's swipe handler would take over a tap that drifts by more than 2 dp.
+          cancelable={false}
           onPress={() => {
             onHide();
             onUndo();
