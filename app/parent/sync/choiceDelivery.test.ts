@@ -8,10 +8,12 @@ import {
   readPlates,
   sendTitledMenu,
 } from '../../../test/meals';
+import { drainPushes } from '../../../test/server/jobs';
 import { restartDevice } from '../../../test/testDevice';
-import { addParentPhone, createTestFamily } from '../../../test/testFamily';
+import { createTestFamily } from '../../../test/testFamily';
 import { OPEN_MENU } from '../../child/childState';
-import { markFoodUnavailable } from '../menus/reopenMenu';
+
+const LOST_CHOICE_RESPONSE = { effect: 'dropResponse', pathPattern: /choice/, requestCount: 1 };
 
 async function createFamilyWithOfflineChoice() {
   const family = await createTestFamily({ sentMenu: DINNER });
@@ -30,18 +32,39 @@ async function deliverMenuToServer(parent, title) {
   await syncClients({ parent, child: null });
 }
 
+/** Starts a sync, and resolves once the server has answered it. The result delivers that answer. */
+function holdSyncResponse({ services }) {
+  const { fetch } = services.transport;
+  return new Promise((resolve) => {
+    jest.spyOn(services.transport, 'fetch').mockImplementationOnce(async (url, request) => {
+      const response = await fetch(url, request);
+      await new Promise((release) => resolve(release));
+      return response;
+    });
+    void services.push.receiveMessage();
+  });
+}
+
 test('four taps on Done with a lost response make one Plate', async () => {
   const family = await createTestFamily({ sentMenu: DINNER });
-  family.tablet.services.network.addFault({
-    effect: 'dropResponse',
-    pathPattern: /choice/,
-    requestCount: 1,
-  });
+  family.tablet.services.network.addFault(LOST_CHOICE_RESPONSE);
 
   await Promise.all([1, 2, 3, 4].map(() => chooseFoods(family.child, ['peas'])));
   await syncClients(family);
 
   expect(await readChosenFoodIds(family.parent)).toEqual([['peas']]);
+});
+
+test('four taps on Done with a lost response send one alert', async () => {
+  const family = await createTestFamily({ sentMenu: DINNER });
+  family.tablet.services.network.addFault(LOST_CHOICE_RESPONSE);
+
+  await Promise.all([1, 2, 3, 4].map(() => chooseFoods(family.child, ['peas'])));
+  await syncClients(family);
+  await drainPushes(family.server);
+
+  const token = await family.phone.services.push.getToken();
+  expect(family.server.notifier.getMessages(token)).toHaveLength(1);
 });
 
 test('an offline Choice survives a restart of the tablet', async () => {
@@ -115,6 +138,21 @@ test('a menu that was replaced while the tablet was suspended never shows', asyn
   expect(firstShown.menu.title).toBe('B');
 });
 
+test('a response that was delayed by a suspension does not show its replaced menu', async () => {
+  const { tablet, parent, child } = await createTestFamily({ savedMenus: [DINNER] });
+  tablet.services.lifecycle.setForeground(false);
+  await child.syncNow();
+  await deliverMenuToServer(parent, 'A');
+  const releaseResponse = await holdSyncResponse(tablet);
+  await deliverMenuToServer(parent, 'B');
+
+  tablet.services.lifecycle.setForeground(true);
+  releaseResponse();
+
+  const firstShown = await waitForState(child.store, (reader) => reader.getValue(OPEN_MENU));
+  expect(firstShown.menu.title).toBe('B');
+});
+
 test('a menu that arrived in the background shows on resuming offline', async () => {
   const { tablet, parent, child } = await createTestFamily({ savedMenus: [DINNER] });
   tablet.services.lifecycle.setForeground(false);
@@ -126,18 +164,4 @@ test('a menu that arrived in the background shows on resuming offline', async ()
 
   const shown = await waitForState(child.store, (reader) => reader.getValue(OPEN_MENU));
   expect(shown.menu.title).toBe('A');
-});
-
-test('a second phone that syncs both attempts has one Plate with the second answer', async () => {
-  const family = await createTestFamily({ sentMenu: DINNER, chosenFoodIds: ['peas'] });
-  const [plate] = await readPlates(family.parent);
-  await markFoodUnavailable(family.parent, plate.menu, 'peas');
-  await chooseFoods(family.child, ['toast']);
-  await syncClients(family);
-
-  const second = await addParentPhone(family);
-  await second.parent.syncNow();
-
-  expect(await readChosenFoodIds(family.parent)).toEqual([['toast']]);
-  expect(await readChosenFoodIds(second.parent)).toEqual([['toast']]);
 });

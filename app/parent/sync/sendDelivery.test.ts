@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { signInParent } from '../../../dev/demo/headlessSession';
 import { buildMenuContent } from '../../../dev/demo/seedKitchen';
 import { syncClients } from '../../../dev/demo/setUpFamily';
 import { waitForState } from '../../../dev/demo/waitForState';
@@ -13,6 +14,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { cancelMenu } from '../menus/cancelMenu';
 import { confirmStaleSend, sendMenu } from '../menus/sendMenu';
 import { getCurrentMenu, getSentMenus } from '../menus/sentMenus';
+import { signOut } from '../settings/account';
 import { REJECTED_OPERATION } from './parentOutbox';
 
 const SEND_REQUEST = { method: 'PUT', pathPattern: /^\/menus\// };
@@ -191,4 +193,18 @@ test('a phone whose storage was restored to an earlier state can still send', as
   await syncClients(family);
 
   expect(getOpenMenuTitle(family.child)).toBe('After the restore');
+});
+
+test('a menu taken back before an offline sign-out leaves the tablet after signing in', async () => {
+  const { server, phone, parent, child, clock } = await createTestFamily({ sentMenu: DINNER });
+  phone.services.network.setOffline(true);
+  await cancelMenu(parent, getCurrentMenu(parent.store, clock.now()).menu.id);
+  await signOut(parent);
+  await phone.runtime.load();
+
+  phone.services.network.setOffline(false);
+  const readCode = async (email) => server.mailer.getLastMessage(email).code;
+  await syncClients({ parent: await signInParent(phone.runtime, parent, readCode), child });
+
+  expect(getOpenMenuTitle(child)).toBeNull();
 });
