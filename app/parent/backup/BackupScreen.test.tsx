@@ -43,6 +43,14 @@ test('the free tier shares a dated backup', async () => {
   );
 });
 
+test('an empty phone cannot save a backup', async () => {
+  const { phone } = await createTestFamily({ stage: 'signedIn' });
+
+  await openBackupScreen(phone);
+
+  expect(await screen.findByRole('button', { name: 'Save a backup' })).toBeDisabled();
+});
+
 test('a failed save is shown', async () => {
   const { phone } = await createTestFamily(SETUP);
   await openBackupScreen(phone);

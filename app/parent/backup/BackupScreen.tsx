@@ -1,8 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { Identified, Reader, Table } from '../../storage/definitions';
+import { useReader } from '../../storage/hooks';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
 import { useBanner } from '../../ui/useBanner';
+import { JOURNAL_MONTHS } from '../journal/journalTables';
+import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
+import { MENU_TEMPLATES } from '../menus/menuTemplates';
 import type { ScreenProps } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
 import { describeSaveError, STORAGE_FAILURE_MESSAGE } from './backupText';
@@ -15,9 +20,18 @@ import { shareExport } from './shareExport';
 import { useFileTask } from './useFileTask';
 import { useRestore } from './useRestore';
 
+const BACKUP_TABLES: Table<Identified>[] = [KITCHEN_ITEMS, MENU_TEMPLATES, JOURNAL_MONTHS];
+
+function hasBackupContent(reader: Reader): boolean {
+  return BACKUP_TABLES.some((table) => reader.getRecords(table).length > 0);
+}
+
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const client = useParentClient();
   const showBanner = useBanner();
+  const hasContent = hasBackupContent(useReader(client.store));
+  // A new phone shows Restore first. The order then stays, so that the result does not move.
+  const [isRestoreFirst] = useState(!hasContent);
   const save = useFileTask(
     (onProgress) => shareExport(client, 'backup', (path) => exportBackup(client, path, onProgress)),
     describeSaveError,
@@ -31,10 +45,13 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   // Only this screen reports the outcome of a task.
   usePreventRemove(isBusy, () => showBanner({ message: 'One moment. This is still working.' }));
 
+  // An empty backup could replace a full one of the same name in the parent's cloud drive.
+  const saveCard = <SaveCard task={save} isDisabled={!hasContent || (isBusy && !save.isBusy)} />;
   return (
     <Screen header={<NavigationHeader title="Backup" onBack={navigation.goBack} />}>
-      <SaveCard task={save} isDisabled={isBusy && !save.isBusy} />
-      <RestoreCard task={restore} isDisabled={isBusy && !restore.isBusy} />
+      {!isRestoreFirst && saveCard}
+      <RestoreCard task={restore} isPrimary={!hasContent} isDisabled={isBusy && !restore.isBusy} />
+      {isRestoreFirst && saveCard}
       <CsvCard task={csv} isDisabled={isBusy && !csv.isBusy} />
     </Screen>
   );

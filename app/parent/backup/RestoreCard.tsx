@@ -12,10 +12,11 @@ import type { RestoreTask } from './useRestore';
 
 interface Props {
   task: RestoreTask;
+  isPrimary: boolean;
   isDisabled: boolean;
 }
 
-export function RestoreCard({ task, isDisabled }: Props): ReactElement {
+export function RestoreCard({ task, isPrimary, isDisabled }: Props): ReactElement {
   const { childNickname } = useFamily();
   const { resultMessage, question } = task;
   useAnnouncement(resultMessage);
@@ -33,8 +34,8 @@ export function RestoreCard({ task, isDisabled }: Props): ReactElement {
         task={task}
         label="Restore"
         busyLabel="Restoring…"
-        errorTitle="Couldn’t restore. Nothing was changed"
-        variant="secondary"
+        errorTitle="Nothing was restored"
+        variant={isPrimary ? 'primary' : 'secondary'}
         isDisabled={isDisabled}
       />
       {question && (

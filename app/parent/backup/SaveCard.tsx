@@ -35,11 +35,10 @@ export function SaveCard({ task, isDisabled }: Props): ReactElement {
       </View>
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
-          Keep a copy somewhere safe
+          Keep a safe copy
         </Text>
         <Text color="textSecondary" align="center">
-          Your kitchen, menus and plates are only on this phone. A backup holds them all, with your
-          photos.
+          Your kitchen, menus and plates are only on this phone.
         </Text>
       </View>
       <Text variant="captionBold" color="accent" align="center">
@@ -54,7 +53,7 @@ export function SaveCard({ task, isDisabled }: Props): ReactElement {
         isDisabled={isDisabled}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        Put it in your cloud drive, or send it to yourself.
+        One file, with your photos. Put it in your cloud drive, or send it to yourself.
       </Text>
     </Card>
   );

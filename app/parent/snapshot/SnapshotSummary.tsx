@@ -4,8 +4,9 @@ import { Card } from '../../ui/Card';
 import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { formatFoodCount } from '../foods/foodCount';
 import type { Insights } from '../insights/computeInsights';
-import { formatCoverage } from '../insights/insightsText';
+import { formatPlateCount } from '../settings/plateCount';
 import { useFamily } from '../settings/useFamily';
 import { getPlateFoods } from './plateFoods';
 import { formatRange, formatTitle } from './snapshotText';
@@ -20,11 +21,11 @@ export function SnapshotSummary({ insights }: { insights: Insights }): ReactElem
         <Text role="heading" variant="heading" align="center">
           {formatTitle(childNickname)}
         </Text>
-        <Text variant="tileLabel" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center">
           {formatRange(insights.range)}
         </Text>
         <Text variant="captionBold" color="accent" align="center">
-          {formatCoverage(insights)}
+          {`${formatPlateCount(insights.plateCount)} · ${formatFoodCount(insights.chosenFoodCount)} chosen`}
         </Text>
       </View>
       <View style={[styles.purpose, { borderColor: colors.border }]}>
