@@ -34,7 +34,7 @@ export const HistoryCard = memo(function HistoryCard({ plate }: { plate: Plate }
           <Icon icon={ChevronRight} size={18} color="textSecondary" />
         </View>
       </View>
-      <PlatePictures chosenFoods={chosenFoods} otherFoods={otherFoods} />
+      <PlatePictures plate={plate} chosenFoods={chosenFoods} otherFoods={otherFoods} />
       {plate.note !== '' && (
         <View style={[styles.note, { backgroundColor: colors.background }]}>
           <Icon icon={Pencil} size={16} />

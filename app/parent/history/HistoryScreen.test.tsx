@@ -74,3 +74,13 @@ test('an empty journal has its own state', async () => {
 
   expect(await screen.findByRole('heading', { name: 'No plates yet' })).toBeOnTheScreen();
 });
+
+test('a plate whose chosen food ran out does not say that nothing was chosen', async () => {
+  const plates = [{ ...PLATES[1], chosenFoodIds: ['toast'], unavailableFoodIds: ['toast'] }];
+
+  await renderJournalTab('History', { plates });
+
+  expect(await screen.findByRole('button', { name: /^Dinner, / })).toHaveAccessibleName(
+    /What was chosen ran out\. Offered: Peas\./,
+  );
+});

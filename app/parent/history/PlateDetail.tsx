@@ -10,13 +10,18 @@ import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
 import { deletePlate } from '../journal/editPlates';
-import { getOffers } from '../journal/offers';
+import { getAvailableChosenFoods } from '../journal/offers';
 import { getPlateKey, type Plate } from '../journal/plate';
 import { useToday } from '../journal/useToday';
 import { useParentNavigation } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useParentClient } from '../ParentClientContext';
-import { formatDayHeading, formatPlateTime, getMealName, NOTHING_CHOSEN_TEXT } from './historyText';
+import {
+  describeMissingChoice,
+  formatDayHeading,
+  formatPlateTime,
+  getMealName,
+} from './historyText';
 import { NoteField } from './NoteField';
 import { PlateSection } from './PlateSection';
 import { usePlateNote } from './usePlateNote';
@@ -71,8 +76,8 @@ export function PlateDetail({ plate }: { plate: Plate }): ReactElement {
           {menu.title !== mealName && ` · ${menu.title}`}
         </Text>
       </View>
-      {!getOffers(plate).some((offer) => offer.isChosen) && (
-        <Notice tone="neutral" message={NOTHING_CHOSEN_TEXT} />
+      {getAvailableChosenFoods(plate).length === 0 && (
+        <Notice tone="neutral" message={describeMissingChoice(plate)} />
       )}
       {menu.sections.map((section) => (
         <PlateSection key={section.id} plate={plate} section={section} />

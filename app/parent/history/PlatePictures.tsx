@@ -5,7 +5,8 @@ import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useContentWidth } from '../../ui/useContentWidth';
-import { getOfferedLabel, NOTHING_CHOSEN_TEXT } from './historyText';
+import type { Plate } from '../journal/plate';
+import { describeMissingChoice, getOfferedLabel } from './historyText';
 import { PICTURE_GAP, PictureGrid } from './PictureGrid';
 
 const CHOSEN_SIZE = 54;
@@ -14,12 +15,13 @@ const EMPTY_PLATE_WIDTH = 72;
 const MIN_OTHER_WIDTH = 2 * (OTHER_SIZE + PICTURE_GAP);
 
 interface Props {
+  plate: Plate;
   chosenFoods: Food[];
   otherFoods: Food[];
 }
 
 /** The chosen foods, with the other offered foods small and gray beside them. Fills a Card. */
-export function PlatePictures({ chosenFoods, otherFoods }: Props): ReactElement {
+export function PlatePictures({ plate, chosenFoods, otherFoods }: Props): ReactElement {
   const width = useContentWidth() - 2 * SPACING.lg;
   const hasChosenFood = chosenFoods.length > 0;
   const chosenColumnCount = Math.min(
@@ -42,7 +44,7 @@ export function PlatePictures({ chosenFoods, otherFoods }: Props): ReactElement 
       </View>
       <View style={[styles.row, styles.labels]}>
         <Text variant="caption" color="textSecondary">
-          {hasChosenFood ? 'Chosen' : NOTHING_CHOSEN_TEXT}
+          {hasChosenFood ? 'Chosen' : describeMissingChoice(plate)}
         </Text>
         {otherFoods.length > 0 && (
           <Text variant="caption" color="textSecondary" style={styles.offeredLabel}>

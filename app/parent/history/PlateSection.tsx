@@ -15,7 +15,9 @@ interface Props {
 }
 
 export function PlateSection({ plate, section }: Props): ReactElement {
-  const chosenIds = getSelectedFoodIds(plate.choice.selections, section.id);
+  const chosenIds = getSelectedFoodIds(plate.choice.selections, section.id).filter(
+    (foodId) => !plate.menu.unavailableFoodIds.includes(foodId),
+  );
   const chosenFoods = section.foods.filter((food) => chosenIds.includes(food.id));
   const otherFoods = section.foods.filter((food) => !chosenIds.includes(food.id));
   return (

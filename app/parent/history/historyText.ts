@@ -1,10 +1,14 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import { addDays } from '../../time/calendarDate';
 import { formatDate, formatDay, formatTime, formatWeekday } from '../../time/format';
+import { isEmptyPlate } from '../journal/offers';
 import type { Plate } from '../journal/plate';
 import { SLOT_LABELS } from '../menus/slotLabels';
 
-export const NOTHING_CHOSEN_TEXT = 'Nothing chosen this time';
+/** Says why plate has no chosen food to show. */
+export function describeMissingChoice(plate: Plate): string {
+  return isEmptyPlate(plate) ? 'Nothing chosen this time' : 'What was chosen ran out';
+}
 
 export function formatDayHeading(date: string, today: string): string {
   if (date === today) return 'Today';
@@ -27,7 +31,7 @@ export function getMealName({ menu }: Plate): string {
 export function describePlate(plate: Plate, chosenFoods: Food[], otherFoods: Food[]): string {
   const parts = [
     `${getMealName(plate)}, ${formatPlateTime(plate)}`,
-    listFoods('Chosen', chosenFoods) || NOTHING_CHOSEN_TEXT,
+    listFoods('Chosen', chosenFoods) || describeMissingChoice(plate),
     listFoods(getOfferedLabel(chosenFoods.length > 0), otherFoods),
     plate.note && `Note: ${plate.note}`,
   ];

@@ -1,9 +1,9 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import { getChosenFoods } from '@child-meal-menu/contracts/menu';
 import type { Reader } from '../../storage/definitions';
 import { isMenuExpired } from '../../time/menuExpiry';
 import { getPeriodEnd } from '../../time/period';
 import { getPlate, HOME_ENTRIES } from '../journal/journalTables';
+import { getAvailableChosenFoods, isEmptyPlate } from '../journal/offers';
 import type { Plate } from '../journal/plate';
 import { hasFoods, loadDraft, NEW_DRAFT_ID, type MenuDraft } from '../menus/menuDraft';
 import { getCurrentMenu, type CurrentMenu } from '../menus/sentMenus';
@@ -67,8 +67,8 @@ export function getHomeView(reader: Reader, now: number): HomeView {
   return { ...view, status: getStatus(view, getTablet(reader) !== null) };
 }
 
-export function getUnpreparedFoods({ menu, choice, preparedFoodIds }: Plate): Food[] {
-  return getChosenFoods(menu, choice.selections).filter(({ id }) => !preparedFoodIds.includes(id));
+export function getUnpreparedFoods(plate: Plate): Food[] {
+  return getAvailableChosenFoods(plate).filter(({ id }) => !plate.preparedFoodIds.includes(id));
 }
 
 function getStatus(view: Omit<HomeView, 'status'>, hasTablet: boolean): HomeStatus {
@@ -78,5 +78,5 @@ function getStatus(view: Omit<HomeView, 'status'>, hasTablet: boolean): HomeStat
   if (menuStatus) return hasTablet ? menuStatus : 'noTablet';
   const plate = view.latestPlate ?? view.latePlates[0];
   if (!plate) return view.draft ? 'draft' : 'idle';
-  return getChosenFoods(plate.menu, plate.choice.selections).length > 0 ? 'done' : 'nothingChosen';
+  return isEmptyPlate(plate) ? 'nothingChosen' : 'done';
 }

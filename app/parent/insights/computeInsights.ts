@@ -1,7 +1,7 @@
 import { MEAL_SLOTS, type MealSlot } from '@child-meal-menu/contracts/menu';
 import { addDays } from '../../time/calendarDate';
 import { countDays, isDateInRange, type DateRange } from '../../time/dateRange';
-import { getOffers } from '../journal/offers';
+import { getOffers, isEmptyPlate } from '../journal/offers';
 import { comparePlates, type Plate } from '../journal/plate';
 import type { Meal } from './counts';
 import { findFoodChanges, LOOKBACK_DAY_COUNT, type FoodChanges } from './foodChanges';
@@ -71,8 +71,7 @@ export function computeInsights(plates: readonly Plate[], range: DateRange): Ins
 }
 
 function createMeal(plate: Plate): Meal {
-  const offers = getOffers(plate);
-  return { plate, offers, hasChosenFood: offers.some((offer) => offer.isChosen) };
+  return { plate, offers: getOffers(plate), isEmpty: isEmptyPlate(plate) };
 }
 
 function summarizeSlots(meals: Meal[]): SlotSummary[] {
@@ -83,5 +82,5 @@ function summarizeSlots(meals: Meal[]): SlotSummary[] {
 }
 
 function countEmptyPlates(meals: Meal[]): number {
-  return meals.filter((meal) => !meal.hasChosenFood).length;
+  return meals.filter((meal) => meal.isEmpty).length;
 }

@@ -6,7 +6,7 @@ import type { Plate } from '../journal/plate';
 export interface Meal {
   plate: Plate;
   offers: Offer[];
-  hasChosenFood: boolean;
+  isEmpty: boolean;
 }
 
 /** Both are numbers of plates. */

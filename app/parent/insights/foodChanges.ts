@@ -44,7 +44,7 @@ export function findFoodChanges(meals: Meal[], startDate: string): FoodChanges {
 
 function collectFoodHistories(meals: Meal[]): FoodHistory[] {
   const historiesById = new Map<string, FoodHistory>();
-  for (const { plate, offers, hasChosenFood } of meals) {
+  for (const { plate, offers, isEmpty } of meals) {
     const { mealDate } = plate.menu;
     for (const { food, isChosen } of offers) {
       const history = historiesById.get(food.id) ?? {
@@ -58,7 +58,7 @@ function collectFoodHistories(meals: Meal[]): FoodHistory[] {
         history.firstChosenDate ??= mealDate;
         history.lastChosenDate = mealDate;
         history.offerCountSinceChosen = 0;
-      } else if (hasChosenFood) {
+      } else if (!isEmpty) {
         history.offerCountSinceChosen += 1;
       }
     }

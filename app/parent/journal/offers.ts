@@ -21,3 +21,15 @@ export function getOffers({ menu, choice }: Plate): Offer[] {
   for (const foodId of menu.unavailableFoodIds) offersById.delete(foodId);
   return [...offersById.values()];
 }
+
+/** Returns the chosen foods of plate that have not run out. */
+export function getAvailableChosenFoods(plate: Plate): Food[] {
+  return getOffers(plate)
+    .filter((offer) => offer.isChosen)
+    .map((offer) => offer.food);
+}
+
+/** true for "Not now" only. A Plate whose chosen foods all ran out is not empty. */
+export function isEmptyPlate({ choice }: Plate): boolean {
+  return choice.selections.every((selection) => selection.foodIds.length === 0);
+}

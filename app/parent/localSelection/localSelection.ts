@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '../../storage/transaction';
 import { loadJournalMonths } from '../journal/journalTables';
 import { recordChoice } from '../journal/recordChoice';
+import { recordUnavailableFoods } from '../journal/recordUnavailableFoods';
 import { queueCancel } from '../menus/cancelMenu';
 import { composeMenu, type MealDay } from '../menus/composeMenu';
 import { getDraftValue } from '../menus/menuDraft';
@@ -50,7 +51,9 @@ export async function startLocalAttempt(
   const now = services.clock.now();
   await loadJournalMonths(store, [menu.mealDate]);
   await store.write((transaction) => {
-    showMenu(transaction, createNextAttempt(transaction, menu, now), draftId);
+    const attempt = createNextAttempt(transaction, menu, now);
+    recordUnavailableFoods(transaction, attempt);
+    showMenu(transaction, attempt, draftId);
     const currentMenu = getCurrentMenu(transaction, now)?.menu;
     if (currentMenu?.mealId === menu.mealId) queueCancel(transaction, currentMenu.id, now);
   });

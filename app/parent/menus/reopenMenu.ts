@@ -1,6 +1,7 @@
 import { getOfferedFoods, type Menu } from '@child-meal-menu/contracts/menu';
 import { isMenuExpired } from '../../time/menuExpiry';
 import { loadJournalMonths } from '../journal/journalTables';
+import { recordUnavailableFoods } from '../journal/recordUnavailableFoods';
 import type { ParentClient } from '../parentClient';
 import { createNextAttempt } from './nextAttempt';
 import { queueSend } from './sendMenu';
@@ -17,6 +18,7 @@ export async function reopenMenu(
   await loadJournalMonths(store, [menu.mealDate]);
   return store.write((transaction) => {
     const attempt = createNextAttempt(transaction, menu, now);
+    recordUnavailableFoods(transaction, attempt);
     if (getOfferedFoods(attempt).length === 0) return 'empty';
     queueSend(transaction, attempt, now);
     return 'queued';
