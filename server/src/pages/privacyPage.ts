@@ -21,7 +21,8 @@ export function renderPrivacyPage(config: ServerConfig): string {
         <p>
           Your phone holds your kitchen, food photos, saved menus, plate history and notes. Insights
           and Snapshots are made there. A Snapshot, spreadsheet or backup file goes only where you
-          choose to share it.
+          choose to share it. If your phone backs up to iCloud or Google, that backup includes this
+          data, but never your sign-in.
         </p>
         <p>
           The tablet holds the current menu, its pictures and your child’s latest choices. It erases
