@@ -57,7 +57,17 @@ test('the plates are erased if a sync sees the revocation before the response ar
   expect(await readSignedOutState(family)).toEqual({ reason: 'accountDeleted', plateCount: 0 });
 });
 
-test('a deletion whose response is lost erases nothing and claims no deletion', async () => {
+test('a deletion whose first response is lost erases the plates', async () => {
+  const family = await createTestFamily(ONE_PLATE);
+  const { network } = family.phone.services;
+  network.addFault({ effect: 'dropResponse', method: 'DELETE', requestCount: 1 });
+
+  await deleteAccount(family.parent);
+
+  expect(await readSignedOutState(family)).toEqual({ reason: 'accountDeleted', plateCount: 0 });
+});
+
+test('a deletion that is never acknowledged erases nothing and claims no deletion', async () => {
   const family = await createTestFamily(ONE_PLATE);
   family.phone.services.network.addFault({ effect: 'dropResponse', method: 'DELETE' });
 

@@ -2,7 +2,8 @@ import { AcknowledgementSchema } from '@child-meal-menu/contracts/sync';
 import { readCredentials } from '../../session/credentials';
 import { endSession, endSessionAndErase, resetSession } from '../../session/endSession';
 import { requestAccessToken } from '../../sync/apiClient';
-import { hasErrorCode } from '../../sync/errors';
+import { hasErrorCode, NetworkError } from '../../sync/errors';
+import type { ApiRequest, HttpClient } from '../../sync/httpClient';
 import type { ParentClient } from '../parentClient';
 import { PARENT_OUTBOX } from '../sync/parentOutbox';
 
@@ -31,13 +32,21 @@ export async function deleteAccount(client: ParentClient): Promise<void> {
   if (!credentials) throw new Error(`Device ${deviceId} has no stored credentials`);
   try {
     const accessToken = await requestAccessToken(http, credentials);
-    await http.requestJson(
-      { method: 'DELETE', path: '/family', accessToken },
-      AcknowledgementSchema,
-    );
+    await requestDeletion(http, accessToken);
   } catch (error) {
     if (!hasErrorCode(error, 'device_revoked')) throw error;
     return endSession(installation, deviceId);
   }
   await endSessionAndErase(installation, familyId);
+}
+
+/** Repeats the request if its response is lost, because a deleted account issues no new accessToken. */
+async function requestDeletion(http: HttpClient, accessToken: string): Promise<void> {
+  const request: ApiRequest = { method: 'DELETE', path: '/family', accessToken };
+  try {
+    await http.requestJson(request, AcknowledgementSchema);
+  } catch (error) {
+    if (!(error instanceof NetworkError)) throw error;
+    await http.requestJson(request, AcknowledgementSchema);
+  }
 }

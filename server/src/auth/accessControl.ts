@@ -33,7 +33,7 @@ export function registerAccessControl(server: FastifyInstance, context: ServerCo
     if (request.is404 || callers.includes('anyone')) {
       return;
     }
-    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    const token = getBearerToken(request);
     if (callers.includes('operator')) {
       // Comparing hashes keeps the comparison's duration independent of the secret's prefix.
       if (hashSecret(token) !== hashSecret(context.config.operatorSecret)) {
@@ -47,6 +47,10 @@ export function registerAccessControl(server: FastifyInstance, context: ServerCo
     }
     request.setDecorator('device', device);
   });
+}
+
+export function getBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
 }
 
 /** The caller of a route that admits parent or child. */

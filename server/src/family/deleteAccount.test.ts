@@ -47,6 +47,15 @@ test('deleting an account removes exactly the rows and files that it added', asy
   expect(await readAccountData()).toEqual(dataBefore);
 });
 
+test('a repeated deletion succeeds', async () => {
+  const { parent } = await createFamily(server);
+  await parent.deleteAccount();
+
+  const response = await parent.request('DELETE', '/family');
+
+  expect(response).toMatchObject({ status: 200, body: { acknowledged: true } });
+});
+
 test('a tablet that was offline during the deletion is revoked when it reconnects', async () => {
   const { parent, child } = await createPairedFamily(server);
   await parent.deleteAccount();

@@ -3,6 +3,7 @@ import type { Dependencies } from '../Dependencies';
 import { notifyRevocation } from '../devices/revokeDevice';
 import { deletePhotoDirectory } from '../images/photoFiles';
 import { resetEmailLimit } from '../rateLimits/rateLimits';
+import type { ServerContext } from '../ServerContext';
 import { incrementRevision } from './familyWrite';
 import { lockAccount } from './lockAccount';
 
@@ -30,4 +31,14 @@ export async function deleteAccount(
   if (family) {
     await deletePhotoDirectory(config, family.id);
   }
+}
+
+/** Returns true if accessToken was issued for a family that no longer exists. */
+export async function isFamilyDeleted(
+  { accessTokens, database }: ServerContext,
+  accessToken: string,
+): Promise<boolean> {
+  const { family_id: familyId } = await accessTokens.verifyToken(accessToken);
+  const query = database.selectFrom('families').select('id').where('id', '=', familyId);
+  return familyId !== null && (await query.executeTakeFirst()) === undefined;
 }

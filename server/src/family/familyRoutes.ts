@@ -4,13 +4,13 @@ import {
   UpdateFamilyRequestSchema,
 } from '@child-meal-menu/contracts/family';
 import type { CreateFamilyResponse } from '@child-meal-menu/contracts/session';
-import type { FastifyInstance } from 'fastify';
-import { allowCallers, getDevice, getFamilyDevice } from '../auth/accessControl';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { allowCallers, getBearerToken, getDevice, getFamilyDevice } from '../auth/accessControl';
 import { ACKNOWLEDGEMENT } from '../http/acknowledgement';
 import { parseInput } from '../http/parseInput';
 import type { ServerContext } from '../ServerContext';
 import { createFamily } from './createFamily';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, isFamilyDeleted } from './deleteAccount';
 import { writeAsDevice } from './familyWrite';
 import { updateEntitlement, updateFamily } from './updateFamily';
 
@@ -30,7 +30,22 @@ export function registerFamilyRoutes(server: FastifyInstance, context: ServerCon
     return ACKNOWLEDGEMENT;
   });
 
-  server.delete('/family', allowCallers('parent'), async (request) => {
+  /** A deletion revokes its caller, so the repeat after a lost response fails authorization. */
+  async function acknowledgeRepeatedDeletion(
+    error: FastifyError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<void> {
+    const isRepeat =
+      error.code === 'device_revoked' && (await isFamilyDeleted(context, getBearerToken(request)));
+    if (!isRepeat) {
+      throw error;
+    }
+    await reply.code(200).send(ACKNOWLEDGEMENT);
+  }
+
+  const deletionOptions = { ...allowCallers('parent'), errorHandler: acknowledgeRepeatedDeletion };
+  server.delete('/family', deletionOptions, async (request) => {
     await deleteAccount(context, getDevice(request));
     return ACKNOWLEDGEMENT;
   });
