@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name, serverHost } from './app.json';
 import { App } from './app/App';
@@ -15,7 +16,7 @@ const services = {
 const runtime = createRuntime(services);
 
 function ReleaseApp() {
-  return <App services={services} sharedRuntime={runtime} />;
+  return createElement(App, { services, sharedRuntime: runtime });
 }
 
 AppRegistry.registerComponent(name, () => ReleaseApp);
