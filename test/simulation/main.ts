@@ -2,11 +2,12 @@ import './registerImageLoader';
 import { randomInt } from 'node:crypto';
 import { inspect, parseArgs } from 'node:util';
 import fc from 'fast-check';
-import { startTestServer } from '../server/startTestServer';
+import { startTestServer, type TestServer } from '../server/startTestServer';
 import { runSteps } from './runSteps';
 import { STEP_SEQUENCE, type Step } from './steps';
 
 const DEFAULT_RUN_COUNT = 100;
+const PROGRESS_RUN_COUNT = 50;
 const MAX_OPTION_VALUE = 2 ** 31 - 1;
 
 function parseOption(name: string, text: string, minValue: number) {
@@ -29,6 +30,23 @@ function printFailure(result: fc.RunDetails<[Step[]]>) {
   console.error(`Reproduce it with: npm run simulate -- --seed ${seed} --runs ${numRuns}`);
 }
 
+/** Reports progress, because a long simulation or the shrinking of a failure takes minutes. */
+function createProperty(server: TestServer) {
+  let runCount = 0;
+  let isShrinking = false;
+  return fc.asyncProperty(STEP_SEQUENCE, async (steps) => {
+    runCount += 1;
+    try {
+      await runSteps(server, steps);
+    } catch (error) {
+      if (!isShrinking) console.log(`Shrinking run ${runCount}: ${error.message}`);
+      isShrinking = true;
+      throw error;
+    }
+    if (!isShrinking && runCount % PROGRESS_RUN_COUNT === 0) console.log(`Run ${runCount} passed`);
+  });
+}
+
 async function runSimulation() {
   const { values } = parseArgs({
     options: {
@@ -45,8 +63,7 @@ async function runSimulation() {
   const startedAt = Date.now();
   const server = await startTestServer({ clock: { now: () => startedAt } });
   try {
-    const property = fc.asyncProperty(STEP_SEQUENCE, (steps) => runSteps(server, steps));
-    const result = await fc.check(property, { seed, numRuns, unbiased: true });
+    const result = await fc.check(createProperty(server), { seed, numRuns, unbiased: true });
     if (result.failed) {
       printFailure(result);
       process.exitCode = 1;

@@ -9,6 +9,7 @@ export interface Step {
 }
 
 const MAX_GROUP_COUNT = 24;
+const REQUEST_TIMEOUT_STEP = { type: 'advanceTime', durationMs: 11_000 };
 
 const tablet = fc.constant('tablet');
 const phone = fc.constantFrom('phone1', 'phone1', 'phone2');
@@ -28,16 +29,18 @@ const reopenMeal = defineStep(4, 'reopenMeal', {
   foodIds,
 });
 const submitChoice = defineStep(4, 'submitChoice', { device: tablet, foodIds });
+const cancelMenu = defineStep(2, 'cancelMenu', { device: phone });
+const chooseOnPhone = defineStep(2, 'chooseOnPhone', { device: phone, foodIds });
 const pairTablet = defineStep(1, 'pairTablet', { device: phone });
 
 const userAction = fc.oneof(
   sendMenu,
   reopenMeal,
   submitChoice,
+  cancelMenu,
+  chooseOnPhone,
   pairTablet,
   defineStep(2, 'pickFoods', { device: tablet, foodIds }),
-  defineStep(2, 'cancelMenu', { device: phone }),
-  defineStep(2, 'chooseOnPhone', { device: phone, foodIds }),
   defineStep(1, 'confirmStaleSend', { device: phone }),
 );
 
@@ -99,16 +102,33 @@ const faultEpisode = fc
   })
   .map(({ fault, activities, hasTimeout, hasRelease, hasReconnection }) => {
     const steps = [fault, ...activities.flat()];
-    if (hasTimeout) steps.push({ type: 'advanceTime', durationMs: 11_000 });
+    if (hasTimeout) steps.push(REQUEST_TIMEOUT_STEP);
     if (hasRelease) steps.push({ type: 'releaseMessages', index: 0 });
     if (hasReconnection && fault.isOffline) steps.push({ ...fault, isOffline: false });
     return steps;
   });
 
+/** A Send that is still in the network when the next command of its phone reaches the server. */
+const overtakenSend = fc
+  .tuple(fc.oneof(sendMenu, reopenMeal), fc.oneof(sendMenu, cancelMenu, chooseOnPhone))
+  .map(([send, command]) => [
+    {
+      type: 'failRequests',
+      device: send.device,
+      effect: 'holdRequest',
+      path: '/menus',
+      requestCount: 1,
+    },
+    send,
+    { ...command, device: send.device },
+    REQUEST_TIMEOUT_STEP,
+  ]);
+
 const stepGroup = fc.oneof(
   { weight: 8, arbitrary: activity },
   { weight: 9, arbitrary: faultEpisode },
   { weight: 8, arbitrary: fc.tuple(event) },
+  { weight: 1, arbitrary: overtakenSend },
   { weight: 1, arbitrary: tabletChange },
 );
 
