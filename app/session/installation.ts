@@ -2,6 +2,7 @@ import type { Family } from '@child-meal-menu/contracts/family';
 import type { Services } from '../services/Services';
 import type { Table, Value } from '../storage/definitions';
 import { openStore, type Store } from '../storage/store';
+import type { Transaction } from '../storage/transaction';
 import { createHttpClient, type HttpClient } from '../sync/httpClient';
 
 /** revoked: the phone was removed or the account was deleted. The server does not say which. */
@@ -48,6 +49,14 @@ export async function openInstallation(services: Services): Promise<Installation
   return { services, store, http: createHttpClient(services) };
 }
 
-export function setSession({ store }: Installation, session: Session): Promise<void> {
-  return store.write((transaction) => transaction.setValue(SESSION, session));
+/**
+ * Stores the session that a response grants. Does nothing if the user has left requestSession,
+ * the session in which the request was sent, while waiting for that response.
+ */
+export function advanceSession(
+  transaction: Transaction,
+  requestSession: Session,
+  nextSession: Session,
+): void {
+  if (transaction.getValue(SESSION) === requestSession) transaction.setValue(SESSION, nextSession);
 }

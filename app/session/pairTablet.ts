@@ -2,7 +2,7 @@ import { PairResponseSchema, type PairRequest } from '@child-meal-menu/contracts
 import { ApiError, hasErrorCode, NetworkError } from '../sync/errors';
 import { readOrCreateCredentials, retireCredentials } from './credentials';
 import { getDeviceName } from './deviceName';
-import { SESSION, type Installation } from './installation';
+import { advanceSession, SESSION, type Installation } from './installation';
 import { addPairFailure, isPairingLocked, lockPairing, PAIR_ATTEMPTS } from './pairLockout';
 
 export type PairResult = 'paired' | 'codeInvalid' | 'locked' | 'unreachable';
@@ -47,6 +47,7 @@ export async function pairTablet(installation: Installation, code: string): Prom
 }
 
 async function redeemPairCode(installation: Installation, code: string): Promise<void> {
+  const session = installation.store.getValue(SESSION);
   const body: PairRequest = {
     ...(await readOrCreateCredentials(installation)),
     deviceName: getDeviceName(installation.services.deviceInfo),
@@ -57,7 +58,7 @@ async function redeemPairCode(installation: Installation, code: string): Promise
     PairResponseSchema,
   );
   await installation.store.write((transaction) => {
-    transaction.setValue(SESSION, { status: 'child', familyId });
+    advanceSession(transaction, session, { status: 'child', familyId });
     transaction.setValue(PAIR_ATTEMPTS, PAIR_ATTEMPTS.defaultContent);
   });
 }

@@ -12,16 +12,19 @@ import { hasErrorCode } from '../sync/errors';
 import { readOrCreateCredentials, retireCredentials } from './credentials';
 import { getDeviceName } from './deviceName';
 import { endSession } from './endSession';
-import { SESSION, setSession, type Installation } from './installation';
+import { advanceSession, SESSION, type Installation, type Session } from './installation';
 
 /** Asks the server to email a sign-in link and code. Calling it again sends another email. */
 export async function requestSignIn(installation: Installation, email: string): Promise<void> {
+  const session = installation.store.getValue(SESSION);
   const body: SignInRequest = { ...(await readOrCreateCredentials(installation)), email };
   await installation.http.requestJson(
     { method: 'POST', path: '/session/request', body },
     AcknowledgementSchema,
   );
-  await setSession(installation, { status: 'awaitingCode', email });
+  await installation.store.write((transaction) =>
+    advanceSession(transaction, session, { status: 'awaitingCode', email }),
+  );
 }
 
 /** restarted: the server had revoked this device's credentials, so a new email was sent. */
@@ -43,6 +46,7 @@ export async function verifySignIn(
 }
 
 async function redeemSignInCode(installation: Installation, code: string): Promise<void> {
+  const session = installation.store.getValue(SESSION);
   const body: VerifyRequest = {
     ...(await readOrCreateCredentials(installation)),
     deviceName: getDeviceName(installation.services.deviceInfo),
@@ -52,11 +56,11 @@ async function redeemSignInCode(installation: Installation, code: string): Promi
     { method: 'POST', path: '/session/verify', body },
     VerifyResponseSchema,
   );
-  await setSession(
-    installation,
-    family
-      ? { status: 'parent', email, family, isNewFamily: false }
-      : { status: 'awaitingFamily', email },
+  const nextSession: Session = family
+    ? { status: 'parent', email, family, isNewFamily: false }
+    : { status: 'awaitingFamily', email };
+  await installation.store.write((transaction) =>
+    advanceSession(transaction, session, nextSession),
   );
 }
 
@@ -77,10 +81,13 @@ export async function createFamily(
     { method: 'POST', path: '/family', body },
     CreateFamilyResponseSchema,
   );
-  await setSession(installation, {
+  const nextSession: Session = {
     status: 'parent',
     email: session.email,
     family,
     isNewFamily: true,
-  });
+  };
+  await installation.store.write((transaction) =>
+    advanceSession(transaction, session, nextSession),
+  );
 }
