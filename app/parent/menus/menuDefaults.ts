@@ -1,4 +1,4 @@
-import { MAX_MENU_TITLE_LENGTH, type MealSlot } from '@child-meal-menu/contracts/menu';
+import { MAX_MENU_TITLE_LENGTH, type MealSlot, type Menu } from '@child-meal-menu/contracts/menu';
 import { formatWeekday } from '../../time/format';
 
 const TITLE_NOUNS: Record<MealSlot, string> = {
@@ -22,6 +22,10 @@ export function getDefaultSlot(now: number): MealSlot {
 
 export function getDefaultTitle(slot: MealSlot, mealDate: string): string {
   return `${formatWeekday(mealDate)} ${TITLE_NOUNS[slot]}`;
+}
+
+export function hasDefaultTitle({ title, slot, mealDate }: Menu): boolean {
+  return title === getDefaultTitle(slot, mealDate);
 }
 
 /** Appends the lowest number that makes title unique, within MAX_MENU_TITLE_LENGTH. */

@@ -2,7 +2,7 @@ import type { Menu } from '@child-meal-menu/contracts/menu';
 import type { Reader } from '../../storage/definitions';
 import { REJECTED_OPERATION } from '../sync/parentOutbox';
 import { getKitchenItems } from './composeMenu';
-import { getDefaultTitle } from './menuDefaults';
+import { getDefaultTitle, hasDefaultTitle } from './menuDefaults';
 import { MENU_TEMPLATES, type MenuContent, type MenuTemplate } from './menuTemplates';
 import { getSentMenus } from './sentMenus';
 
@@ -49,7 +49,8 @@ function getPastMenus(reader: Reader): Menu[] {
   return rejectedOperation?.type === 'sendMenu' ? [rejectedOperation.menu, ...menus] : menus;
 }
 
-function createRecentMenu({ id, title, slot, mealDate, sections }: Menu): RecentMenu {
+function createRecentMenu(menu: Menu): RecentMenu {
+  const { id, title, slot, sections } = menu;
   return {
     id,
     title,
@@ -58,7 +59,7 @@ function createRecentMenu({ id, title, slot, mealDate, sections }: Menu): Recent
       ...section,
       foodIds: foods.map((food) => food.id),
     })),
-    hasDefaultTitle: title === getDefaultTitle(slot, mealDate),
+    hasDefaultTitle: hasDefaultTitle(menu),
   };
 }
 

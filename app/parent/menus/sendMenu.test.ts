@@ -1,8 +1,10 @@
 import { buildFood } from '../../../test/builders';
+import { DINNER, sendTitledMenu } from '../../../test/meals';
 import { createTestFamily } from '../../../test/testFamily';
-import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
+import { DAY_MS } from '../../time/durations';
+import { setOutOfStock } from '../kitchen/updateKitchenFood';
 import { getSavedMenus } from './savedMenus';
-import { sendMenu } from './sendMenu';
+import { confirmStaleSend, sendMenu } from './sendMenu';
 import { getCurrentMenu } from './sentMenus';
 
 const SAVED_MENU = {
@@ -15,12 +17,7 @@ const SAVED_MENU = {
 
 async function sendSavedMenu({ outOfStockIds = [], ...setup }) {
   const { parent, clock } = await createTestFamily({ savedMenus: [SAVED_MENU], ...setup });
-  await parent.store.write((transaction) => {
-    for (const foodId of outOfStockIds) {
-      const item = transaction.getRecord(KITCHEN_ITEMS, foodId);
-      transaction.setRecord(KITCHEN_ITEMS, { ...item, isOutOfStock: true });
-    }
-  });
+  for (const foodId of outOfStockIds) await setOutOfStock(parent.store, foodId, true);
   const result = await sendMenu(parent, getSavedMenus(parent.store)[0], 'today');
   const sections = getCurrentMenu(parent.store, clock.now())?.menu.sections ?? [];
   return { result, sectionNames: sections.map((section) => section.name) };
@@ -47,4 +44,15 @@ test('a saved menu with foods past the free limit is sent whole after expiry', a
     result: 'queued',
     sectionNames: ['Main', 'Drink'],
   });
+});
+
+test('a default title follows a stale Send that is confirmed on a later day', async () => {
+  const { phone, parent, clock } = await createTestFamily({ savedMenus: [DINNER] });
+  phone.services.network.setOffline(true);
+  await sendTitledMenu(parent, 'Tuesday dinner');
+  clock.advanceTime(DAY_MS);
+
+  await confirmStaleSend(parent);
+
+  expect(getCurrentMenu(parent.store, clock.now()).menu.title).toBe('Wednesday dinner');
 });

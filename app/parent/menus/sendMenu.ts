@@ -7,6 +7,7 @@ import { isMenuExpired } from '../../time/menuExpiry';
 import type { ParentClient } from '../parentClient';
 import { getQueuedEntries, PARENT_OUTBOX, REJECTED_OPERATION } from '../sync/parentOutbox';
 import { composeMenu, createMealFields, type MealDay } from './composeMenu';
+import { getDefaultTitle, hasDefaultTitle } from './menuDefaults';
 import { getDraftValue } from './menuDraft';
 import type { MenuContent } from './menuTemplates';
 import { recordOmittedFoods } from './omittedFoods';
@@ -56,10 +57,18 @@ export function confirmStaleSend({ store, services }: ParentClient): Promise<voi
     const current = getCurrentMenu(transaction, now);
     if (current?.status !== 'stale') return;
     const { menu } = current;
-    const { unavailableFoodIds } = menu;
-    const todaysMenu = { ...menu, ...createMealFields('today', now), unavailableFoodIds };
-    queueSend(transaction, isMenuExpired(menu, now) ? todaysMenu : menu, now);
+    queueSend(transaction, isMenuExpired(menu, now) ? copyMenuToToday(menu, now) : menu, now);
   });
+}
+
+function copyMenuToToday(menu: Menu, now: number): Menu {
+  const mealFields = createMealFields('today', now);
+  return {
+    ...menu,
+    ...mealFields,
+    title: hasDefaultTitle(menu) ? getDefaultTitle(menu.slot, mealFields.mealDate) : menu.title,
+    unavailableFoodIds: menu.unavailableFoodIds,
+  };
 }
 
 /** Only the newest Send is kept. */
