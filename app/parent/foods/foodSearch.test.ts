@@ -46,6 +46,12 @@ describe('text', () => {
     expect(findNames(buildCustomFoods(name, 'Milk'), { text })).toEqual([name]);
   });
 
+  test('"and" finds a name with an ampersand', () => {
+    const foods = buildCustomFoods('Rice & beans', 'Milk');
+
+    expect(findNames(foods, { text: 'rice and beans' })).toEqual(['Rice & beans']);
+  });
+
   test('words match in any order', () => {
     const foods = buildCustomFoods('Apple slices', 'Banana slices');
 

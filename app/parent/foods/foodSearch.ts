@@ -24,8 +24,8 @@ interface IndexEntry {
 const indexEntryCache = new WeakMap<Food, IndexEntry>();
 
 /**
- * Returns the foods that match every word of query.text, and one of query.tags in each group that
- * has any. Whole words of the name rank first, then parts of the name, then synonyms.
+ * Returns the foods that match every word of query.text, and one of query.tags in each filtered
+ * group. Whole words of the name rank first, then parts of the name, then synonyms.
  */
 export function searchFoods(foods: readonly Food[], query: FoodQuery): readonly Food[] {
   return rankByText(filterByTags(foods, query.tags), query.text);

@@ -25,7 +25,8 @@ export function splitSearchWords(text: string): string[] {
     .replace(APOSTROPHE_PATTERN, '')
     .replace(NON_ASCII_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .split(SEPARATOR_PATTERN)
-    .filter((word) => word !== '' && word !== '&');
+    .filter((word) => word !== '')
+    .map((word) => (word === '&' ? 'and' : word));
 }
 
 /** Returns one stem for the singular and the regular plural: berry and berries both give berri. */

@@ -75,7 +75,7 @@ export function getCategoryFoods(category: CategoryFilter): readonly Food[] {
   return filterByCategory(LIBRARY_FOODS, category);
 }
 
-/** Returns library foods in category order, with a heading before each category that has any. */
+/** Returns library foods in category order, with a heading before each non-empty category. */
 export function insertCategoryHeadings(foods: readonly Food[]): GridItem[] {
   return CATEGORIES.flatMap((category) => {
     const categoryFoods = filterByCategory(foods, category);
