@@ -18,7 +18,6 @@ export default defineConfig(
   { linterOptions: { noInlineConfig: true } },
   js.configs.recommended,
   { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'max-lines': ['error', 250] } },
-  { files: ['catalog/src/images.ts'], rules: { 'max-lines': 'off' } },
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: {

@@ -43,11 +43,12 @@ test('the pictures are exactly those of the foods', () => {
 });
 
 test('the app bundles every picture', () => {
-  const imports = readFileSync(join(__dirname, 'images.ts'), 'utf8').matchAll(
-    /images\/(.+)\.webp/g,
-  );
+  const source = CATEGORIES.map((category) =>
+    readFileSync(join(__dirname, 'categoryImages', `${category}.ts`), 'utf8'),
+  ).join('');
 
-  expect([...imports].map(([, id]) => id).sort()).toEqual(FOOD_IDS);
+  const importedIds = [...source.matchAll(/images\/(.+)\.webp/g)].map(([, id]) => id);
+  expect(importedIds.sort()).toEqual(FOOD_IDS);
 });
 
 test('every picture is a 512 px square WebP', async () => {

@@ -14,10 +14,12 @@ export function listBaseNames(directory: string, extension: string): string[] {
 }
 
 export function readCatalogEntries(): CatalogEntry[] {
-  return listBaseNames('foods', '.json').flatMap((category) => {
-    const json = readFileSync(path.join(CATALOG_DIRECTORY, 'foods', `${category}.json`), 'utf8');
-    return v.parse(v.array(CatalogEntrySchema), JSON.parse(json));
-  });
+  return listBaseNames('foods', '.json').flatMap(readCategoryEntries);
+}
+
+export function readCategoryEntries(category: string): CatalogEntry[] {
+  const json = readFileSync(path.join(CATALOG_DIRECTORY, 'foods', `${category}.json`), 'utf8');
+  return v.parse(v.array(CatalogEntrySchema), JSON.parse(json));
 }
 
 export function getImagePath(foodId: string): string {
