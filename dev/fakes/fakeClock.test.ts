@@ -32,3 +32,14 @@ test('the rest of a delay elapses in real time after advanceTime', async () => {
 
   expect(clock.now()).toBeGreaterThanOrEqual(HOUR_MS);
 });
+
+test('a paused clock moves only by advanceTime', async () => {
+  const clock = createFakeClock();
+  clock.setPaused(true);
+  const pausedAt = clock.now();
+
+  await new Promise((resolve) => setTimeout(resolve, 5));
+  clock.advanceTime(150);
+
+  expect(clock.now() - pausedAt).toBe(150);
+});

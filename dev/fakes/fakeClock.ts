@@ -3,7 +3,9 @@ import type { Clock } from '../../app/services/Clock';
 export interface FakeClock extends Clock {
   /** Jumps forward, as for a device that slept, then fires each due timer in order of due time. */
   advanceTime(durationMs: number): void;
-  /** Returns how far this clock is ahead of the system clock. */
+  /** A paused clock moves only by advanceTime. On resuming, it catches up with the real time. */
+  setPaused(isPaused: boolean): void;
+  /** Returns how far this clock is ahead of the system clock while it is not paused. */
   getOffsetMs(): number;
   cancelTimers(): void;
 }
@@ -19,10 +21,11 @@ const MAX_SYSTEM_DELAY_MS = 2 ** 31 - 1;
 /** Returns a clock that starts at startTimestamp and runs in real time. */
 export function createFakeClock(startTimestamp?: number): FakeClock {
   let offsetMs = startTimestamp === undefined ? 0 : startTimestamp - Date.now();
+  let pausedAt: number | null = null;
   const timeoutByTimer = new Map<Timer, ReturnType<typeof setTimeout>>();
 
   function now(): number {
-    return Date.now() + offsetMs;
+    return (pausedAt ?? Date.now()) + offsetMs;
   }
 
   function cancelTimer(timer: Timer): void {
@@ -48,6 +51,17 @@ export function createFakeClock(startTimestamp?: number): FakeClock {
     }
   }
 
+  function advanceTime(durationMs: number): void {
+    offsetMs += durationMs;
+    const timers = [...timeoutByTimer.keys()].sort((first, second) => first.dueAt - second.dueAt);
+    for (const timer of timers) {
+      // An earlier callback may have cancelled this timer.
+      if (timeoutByTimer.has(timer)) {
+        fireOrRescheduleTimer(timer);
+      }
+    }
+  }
+
   return {
     now,
     setTimeout(callback, delayMs) {
@@ -55,15 +69,10 @@ export function createFakeClock(startTimestamp?: number): FakeClock {
       scheduleTimer(timer);
       return () => cancelTimer(timer);
     },
-    advanceTime(durationMs) {
-      offsetMs += durationMs;
-      const timers = [...timeoutByTimer.keys()].sort((first, second) => first.dueAt - second.dueAt);
-      for (const timer of timers) {
-        // An earlier callback may have cancelled this timer.
-        if (timeoutByTimer.has(timer)) {
-          fireOrRescheduleTimer(timer);
-        }
-      }
+    advanceTime,
+    setPaused(isPaused) {
+      pausedAt = isPaused ? Date.now() : null;
+      advanceTime(0);
     },
     getOffsetMs: () => offsetMs,
     cancelTimers: () => [...timeoutByTimer.keys()].forEach(cancelTimer),
