@@ -1,4 +1,3 @@
-import { getChosenFoods } from '@child-meal-menu/contracts/menu';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
@@ -7,7 +6,9 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { describeMissingChoice } from '../history/historyText';
 import { HOME_ENTRIES } from '../journal/journalTables';
+import { getAvailableChosenFoods } from '../journal/offers';
 import type { Plate } from '../journal/plate';
 import type { MenuSender } from '../menus/useMenuSender';
 import { useParentClient } from '../ParentClientContext';
@@ -27,7 +28,7 @@ interface Props {
 export function PlateCard({ plate, kind, sender }: Props): ReactElement {
   const { store, services } = useParentClient();
   const { menu, choice } = plate;
-  const foods = getChosenFoods(menu, choice.selections);
+  const foods = getAvailableChosenFoods(plate);
   const dismissAction = useAction(() =>
     store.write((transaction) => transaction.deleteRecord(HOME_ENTRIES, plate.id)),
   );
@@ -45,8 +46,8 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
       ) : (
         <ListRow
           icon={Hand}
-          title="Nothing chosen this time"
-          subtitle="You can offer it again later."
+          title={describeMissingChoice(plate)}
+          subtitle="You can offer the menu again later."
         />
       )}
       {kind === 'late' ? (
