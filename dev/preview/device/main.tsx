@@ -6,6 +6,8 @@ import { initializeDevicesOnce } from '../deviceStorage';
 import { readOfflineSetting, writeOfflineSetting } from '../offlineSetting';
 import { getPushToken } from '../pushTokens';
 import { createBrowserServices } from './browserServices';
+import { emulateFontScale } from './fontScale';
+import { suppressNativeDriverWarning } from './nativeDriverWarning';
 import { startPushDelivery } from './pushDelivery';
 import { suppressRetargetedClicks } from './retargetedClicks';
 import { startStatusBar } from './statusBar';
@@ -28,6 +30,7 @@ const [{ App }, { initializeDevices }] = await Promise.all([
 await initializeDevicesOnce(() => initializeDevices(connection));
 
 const services = await createBrowserServices(deviceName, connection.clock);
+suppressNativeDriverWarning();
 suppressRetargetedClicks();
 startStatusBar(services);
 startPushDelivery(connection, services, getPushToken(deviceName));
@@ -35,6 +38,7 @@ services.network.setOffline(readOfflineSetting(deviceName));
 services.networkStatus.addListener((isConnected) => writeOfflineSetting(deviceName, !isConnected));
 services.billing.setConnection(readOfflineSetting('store') ? 'unreachable' : 'reachable');
 window.services = services;
+window.emulateFontScale = emulateFontScale;
 window.prepareServices?.(services);
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
