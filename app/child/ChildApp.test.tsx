@@ -109,6 +109,25 @@ test('a Done that cannot be stored leaves the menu open with its picks', async (
   expect(await findTile('Toast')).toBeChecked();
 });
 
+test('a Done that cannot be stored asks the child to show a grown-up', async () => {
+  const { tablet } = await renderTablet({ sentMenu: DINNER });
+  tablet.services.databases.setFailingOperations(['write']);
+
+  await chooseToast();
+
+  expect(await screen.findByText('Not sent. Show your grown-up.')).toBeOnTheScreen();
+});
+
+test('a Not now that cannot be stored returns to the menu', async () => {
+  const { tablet } = await renderTablet({ sentMenu: DINNER });
+  tablet.services.databases.setFailingOperations(['write']);
+  await fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
+
+  expect(await findTile('Toast')).toBeOnTheScreen();
+});
+
 test('an unpaired tablet shows Join with no Back', async () => {
   const { parentApi } = await renderTablet({ sentMenu: DINNER });
   const [tabletId] = await parentApi.getDeviceIds('child');

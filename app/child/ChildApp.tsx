@@ -1,16 +1,16 @@
 import { getChosenFoods } from '@child-meal-menu/contracts/menu';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { SentView } from '../selection/SentView';
 import { useObservable, useReader } from '../storage/hooks';
+import { useRenderAt } from '../time/useRenderAt';
 import { ImageUriContext } from '../ui/ImageUriContext';
 import type { ChildClient } from './childClient';
 import { getChildView } from './childView';
 import { DeliveryIcon } from './DeliveryIcon';
 import { MenuScreen } from './MenuScreen';
-import { PlateMessage } from './PlateMessage';
-import { useRenderAt } from '../time/useRenderAt';
+import { NewMenuPicture } from './NewMenuPicture';
+import { PictureMessage } from './PictureMessage';
+import { PutAwayPicture } from './PutAwayPicture';
 import { WaitingScreen } from './WaitingScreen';
 
 export function ChildApp({ client }: { client: ChildClient }): ReactElement {
@@ -30,9 +30,9 @@ function CurrentScreen({ client }: { client: ChildClient }): ReactElement {
       return <WaitingScreen lastChoice={view.lastChoice} />;
     case 'newMenuCard':
       return (
-        <PlateMessage
+        <PictureMessage
           key={view.type}
-          icon={RefreshCw}
+          renderPicture={(width) => <NewMenuPicture width={width} />}
           title="New menu"
           message="Your grown-up sent a new menu."
         />
@@ -41,9 +41,9 @@ function CurrentScreen({ client }: { client: ChildClient }): ReactElement {
       return <MenuScreen key={view.menu.id} client={client} menu={view.menu} />;
     case 'cancelledCard':
       return (
-        <PlateMessage
+        <PictureMessage
           key={view.type}
-          icon={Undo2}
+          renderPicture={(width) => <PutAwayPicture width={width} />}
           title="Menu put away"
           message="Your grown-up took the menu back."
         />

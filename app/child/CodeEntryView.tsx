@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BadgedPlate } from '../selection/BadgedPlate';
+import { BadgedPlate } from '../ui/BadgedPlate';
 import { ChildText } from '../selection/ChildText';
 import { MessageScreen } from '../selection/MessageScreen';
 import { PictureButton } from '../selection/PictureButton';

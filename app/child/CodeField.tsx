@@ -39,7 +39,7 @@ export function CodeField({ code, keySize, onDelete }: Props): ReactElement {
               styles.box,
               box,
               {
-                backgroundColor: index < code.length ? colors.accentContainer : colors.surfaceMuted,
+                backgroundColor: index < code.length ? colors.accentContainer : colors.border,
               },
               index === code.length && cursor,
               index === PAIR_CODE_LENGTH / 2 && { marginLeft: gap },

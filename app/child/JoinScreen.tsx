@@ -8,11 +8,12 @@ import type { Installation } from '../session/installation';
 import { isPairingLocked, PAIR_ATTEMPTS } from '../session/pairLockout';
 import { cancelJoining } from '../session/pairTablet';
 import { useValue } from '../storage/hooks';
+import { useRenderAt } from '../time/useRenderAt';
+import { BadgedPlate } from '../ui/BadgedPlate';
 import { IconButton } from '../ui/IconButton';
 import { useHardwareBack } from '../ui/useHardwareBack';
 import { CodeEntryView } from './CodeEntryView';
-import { PlateMessage } from './PlateMessage';
-import { useRenderAt } from '../time/useRenderAt';
+import { PictureMessage } from './PictureMessage';
 
 interface Props {
   installation: Installation;
@@ -38,8 +39,8 @@ export function JoinScreen({ installation, isRoleFixed }: Props): ReactElement {
   return (
     <View style={styles.screen}>
       {isLocked ? (
-        <PlateMessage
-          icon={Pause}
+        <PictureMessage
+          renderPicture={(width) => <BadgedPlate width={width} icon={Pause} />}
           title="Time for a short break"
           message="Ask your grown-up for a new code in a few minutes."
         />

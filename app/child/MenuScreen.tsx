@@ -22,8 +22,8 @@ export function MenuScreen({ client, menu }: { client: ChildClient; menu: Menu }
       onSelectionsChange={(selections) =>
         void saveSelections(client, menu.id, selections).catch(logFailure)
       }
-      onDone={(selections) => void submitChoice(client, menu.id, selections).catch(logFailure)}
-      onNotNow={() => void submitEmptyChoice(client, menu.id).catch(logFailure)}
+      onDone={(selections) => submitChoice(client, menu.id, selections)}
+      onNotNow={() => submitEmptyChoice(client, menu.id)}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useChildMetrics } from '../selection/useChildMetrics';
 import { DividedPlate } from '../ui/DividedPlate';
 import type { ChoiceStatus } from './childView';
 import { DeliveryIcon } from './DeliveryIcon';
-import { PlateMessage } from './PlateMessage';
+import { PictureMessage } from './PictureMessage';
 
 export function WaitingScreen({ lastChoice }: { lastChoice: ChoiceStatus | null }): ReactElement {
   const { gap, iconSize } = useChildMetrics();
@@ -16,7 +16,14 @@ export function WaitingScreen({ lastChoice }: { lastChoice: ChoiceStatus | null 
   const corner = lastChoice && !lastChoice.isDelivered && <DeliveryIcon />;
 
   if (foods.length === 0) {
-    return <PlateMessage title="No menu yet" message="Your menu will show here." corner={corner} />;
+    return (
+      <PictureMessage
+        renderPicture={(width) => <DividedPlate width={width} />}
+        title="No menu yet"
+        message="Your menu will show here."
+        corner={corner}
+      />
+    );
   }
   return (
     <MessageScreen announcement="You chose" corner={corner}>

@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { LINE_HEIGHT_RATIO } from './textFit';
-import { useChildMetrics } from './useChildMetrics';
-
-/** The child's type starts large, and shares a screen that does not scroll. */
-const MAX_FONT_SCALE = 1.3;
+import { MAX_CHILD_FONT_SCALE, useChildMetrics } from './useChildMetrics';
 
 interface Props {
   variant: 'title' | 'body';
@@ -22,7 +19,7 @@ export function ChildText({ variant, color, children }: Props): ReactElement {
       variant={variant}
       color={color ?? (isTitle ? 'textPrimary' : 'textSecondary')}
       align="center"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CHILD_FONT_SCALE}
       style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
     >
       {children}

@@ -14,11 +14,19 @@ const MAX_WELL_WIDTH = 260;
 /** With more foods than this the rims are thinner, to leave the space to the pictures. */
 const MAX_WIDE_RIM_FOOD_COUNT = 8;
 
+interface Props {
+  foods: Food[];
+  /** Whether the screen also has the parent's exit control. */
+  hasExitControl?: boolean;
+}
+
 /** One or more chosen foods on a plate. It leaves room on a MessageScreen for a title and an icon. */
-export function ChoiceSummary({ foods }: { foods: Food[] }): ReactElement {
-  const { margin, gap, radius, iconSize, fontSizes } = useChildMetrics();
+export function ChoiceSummary({ foods, hasExitControl = false }: Props): ReactElement {
+  const { margin, gap, radius, button, iconSize, fontSizes } = useChildMetrics();
   const screen = useSafeAreaSize();
-  const reservedHeight = 2 * iconSize + fontSizes.title * LINE_HEIGHT_RATIO + 5 * margin;
+  const exitHeight = hasExitControl ? button.height : 0;
+  const reservedHeight =
+    exitHeight + 2 * iconSize + fontSizes.title * LINE_HEIGHT_RATIO + 5 * margin;
   const rimWidth = foods.length > MAX_WIDE_RIM_FOOD_COUNT ? gap / 2 : gap;
   const area = {
     width: screen.width - 2 * margin - 2 * gap,
@@ -27,7 +35,11 @@ export function ChoiceSummary({ foods }: { foods: Food[] }): ReactElement {
   // At least two wells share a row, or the plate would be a column on a phone.
   const maxWellWidth = Math.min(MAX_WELL_WIDTH, Math.floor((area.width - rimWidth) / 2));
   const grid = getGridLayout(foods.length, area, rimWidth, maxWellWidth);
-  const tileLayouts = useTileLayouts(foods, grid.tile);
+  const wellHeight = Math.min(
+    grid.tile.height,
+    grid.tile.width + fontSizes.name * LINE_HEIGHT_RATIO,
+  );
+  const tileLayouts = useTileLayouts(foods, { width: grid.tile.width, height: wellHeight });
   return (
     <Tray style={{ padding: gap, borderRadius: radius + rimWidth }}>
       <Grid

@@ -5,7 +5,9 @@ import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../services/ServicesContext';
 import { ChildScreen } from './ChildScreen';
+import { FailureMessage } from './FailureMessage';
 import { getFirstSectionIndex } from './firstSection';
 import { getMenuLayout, type Frame } from './menuLayout';
 import { NotNowConfirmation } from './NotNowConfirmation';
@@ -20,10 +22,14 @@ import { useSafeAreaSize } from './useSafeAreaSize';
 import { useSelections, type SelectionOptions } from './useSelections';
 import { useTimedFlag } from './useTimedFlag';
 
+/** Long enough for the child to fetch a grown-up. */
+const FAILURE_DURATION_MS = 60_000;
+
+/** If onDone or onNotNow rejects, the menu stays open with its picks and shows a FailureMessage. */
 interface Props extends SelectionOptions {
-  onDone(selections: Selections): void;
+  onDone(selections: Selections): Promise<void> | void;
   /** Called after the child has confirmed Not now. */
-  onNotNow(): void;
+  onNotNow(): Promise<void> | void;
   /** The parent's way out when the menu runs on the phone. It gets at least 144 × 62 dp. */
   exitControl?: ReactNode;
 }
@@ -36,10 +42,12 @@ export function MenuView({
   ...selectionOptions
 }: Props): ReactElement {
   const { menu } = selectionOptions;
+  const { logger } = useServices();
   const [selections, toggleSelection] = useSelections(selectionOptions);
   const [sectionIndex, setSectionIndex] = useState(() => getFirstSectionIndex(menu));
   const [isConfirming, setIsConfirming] = useState(false);
   const [isInputBlocked, setIsInputBlocked] = useTimedFlag(REPEAT_TAP_WINDOW_MS);
+  const [hasFailed, setHasFailed] = useTimedFlag(FAILURE_DURATION_MS);
 
   const hasPageButtons = menu.sections.length > 1;
   const layout = getMenuLayout({
@@ -57,8 +65,25 @@ export function MenuView({
     setIsInputBlocked(true);
   }
 
+  async function submitAnswer(storeAnswer: () => Promise<void> | void): Promise<void> {
+    setHasFailed(false);
+    try {
+      await storeAnswer();
+    } catch (error) {
+      logger.logError(`Storing the answer to menu ${menu.id} failed`, error);
+      setHasFailed(true);
+      resumeChoosing();
+    }
+  }
+
   if (isConfirming) {
-    return <NotNowConfirmation menu={menu} onConfirm={onNotNow} onCancel={resumeChoosing} />;
+    return (
+      <NotNowConfirmation
+        menu={menu}
+        onConfirm={() => void submitAnswer(onNotNow)}
+        onCancel={resumeChoosing}
+      />
+    );
   }
   return (
     <ChildScreen>
@@ -78,7 +103,8 @@ export function MenuView({
         />
       </Region>
       <Region frame={layout.title}>
-        {section && (
+        {hasFailed && <FailureMessage size={layout.title} />}
+        {!hasFailed && section && (
           <SectionTitle
             name={section.name}
             slotCount={countSlots(section, menu.unavailableFoodIds)}
@@ -123,7 +149,7 @@ export function MenuView({
           label="Done"
           variant={isLastSection ? 'primary' : 'secondary'}
           isDisabled={selections.every(({ foodIds }) => foodIds.length === 0)}
-          onPress={() => onDone(selections)}
+          onPress={() => void submitAnswer(() => onDone(selections))}
         />
       </Region>
       {isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}

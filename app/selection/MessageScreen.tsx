@@ -9,15 +9,27 @@ interface Props {
   announcement: string;
   /** Floats in the top right corner, so that it comes and goes without moving children. */
   corner?: ReactNode;
+  /** The parent's way out on a phone, at the same position as on the menu. */
+  exitControl?: ReactNode;
   children: ReactNode;
 }
 
 /** A ChildScreen with a centered column. */
-export function MessageScreen({ announcement, corner, children }: Props): ReactElement {
-  const { margin } = useChildMetrics();
+export function MessageScreen({
+  announcement,
+  corner,
+  exitControl,
+  children,
+}: Props): ReactElement {
+  const { margin, button } = useChildMetrics();
   useAnnouncement(announcement);
   return (
     <ChildScreen>
+      {exitControl && (
+        <View style={[styles.exit, { height: button.height, marginTop: margin }]}>
+          {exitControl}
+        </View>
+      )}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { gap: margin * 1.25, padding: margin }]}
@@ -31,5 +43,6 @@ export function MessageScreen({ announcement, corner, children }: Props): ReactE
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  exit: { alignItems: 'center', justifyContent: 'center' },
   corner: { position: 'absolute' },
 });

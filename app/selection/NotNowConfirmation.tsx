@@ -4,7 +4,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../ui/theme';
-import { BadgedPlate } from './BadgedPlate';
+import { BadgedPlate } from '../ui/BadgedPlate';
 import { ChildText } from './ChildText';
 import { ChildTouchable } from './ChildTouchable';
 import { FittedText } from './FittedText';

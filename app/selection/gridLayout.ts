@@ -1,6 +1,8 @@
 import type { Size } from '../ui/useLayoutSize';
 
-const MAX_TILE_ASPECT_RATIO = 1.25;
+const MAX_TILE_WIDTH_RATIO = 1.25;
+/** Enough for a square picture above a name of two lines. */
+const MAX_TILE_HEIGHT_RATIO = 1.36;
 /** Below this size a name is unreadable, so the grid scrolls instead. Only a phone gets there. */
 const MIN_TILE_SIZE = 88;
 
@@ -35,7 +37,7 @@ export function getGridLayout(
   maxTileWidth = Infinity,
 ): GridLayout {
   const options = listGridOptions(itemCount, area, gap).map((cell) => {
-    const width = Math.min(cell.width, cell.height * MAX_TILE_ASPECT_RATIO, maxTileWidth);
+    const width = Math.min(cell.width, cell.height * MAX_TILE_WIDTH_RATIO, maxTileWidth);
     return createLayout(cell.columnCount, width, cell.height);
   });
   const largest = options.reduce((best, option) =>
@@ -54,7 +56,7 @@ export function getGridLayout(
 
 function createLayout(columnCount: number, tileWidth: number, maxTileHeight: number): GridLayout {
   const width = Math.floor(tileWidth);
-  const height = Math.min(maxTileHeight, Math.floor(width * MAX_TILE_ASPECT_RATIO));
+  const height = Math.min(maxTileHeight, Math.floor(width * MAX_TILE_HEIGHT_RATIO));
   return { columnCount, tile: { width, height }, isScrollable: false };
 }
 

@@ -1,14 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 
+/** The child's type starts large, and shares a screen that does not scroll. */
+export const MAX_CHILD_FONT_SCALE = 1.3;
+
 const MIN_TABLET_SIDE = 520;
 const MIN_LARGE_TABLET_SIDE = 740;
 
 const LARGE_TABLET = {
-  margin: 28,
+  margin: 24,
   gap: 20,
   radius: 32,
-  button: { width: 128, height: 128 },
-  iconSize: 48,
+  button: { width: 116, height: 116 },
+  iconSize: 46,
   fontSizes: { title: 52, heading: 40, name: 28, body: 26, label: 22 },
 };
 

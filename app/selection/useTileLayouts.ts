@@ -2,15 +2,13 @@ import type { Food } from '@child-meal-menu/contracts/food';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Size } from '../ui/useLayoutSize';
+import { getNameFontSize } from './nameFontSize';
 import { estimateLineCount, LINE_HEIGHT_RATIO } from './textFit';
-import { useChildMetrics } from './useChildMetrics';
+import { MAX_CHILD_FONT_SCALE, useChildMetrics } from './useChildMetrics';
 
 const MAX_PADDING = 12;
 const MAX_NAME_HEIGHT_RATIO = 0.44;
 const MAX_SHARED_LINE_COUNT = 2;
-/** A line of this many em holds most names of two words. */
-const PREFERRED_LINE_WIDTH_EM = 8.8;
-const MIN_PREFERRED_FONT_SIZE = 13;
 
 export interface TileLayout {
   food: Food;
@@ -30,7 +28,7 @@ interface TileStyle {
 /** Returns one layout for each of foods. They are memoized, so that a tap renders only its tile. */
 export function useTileLayouts(foods: Food[], { width, height }: Size): TileLayout[] {
   const { radius, fontSizes } = useChildMetrics();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHILD_FONT_SCALE);
   return useMemo(
     () => getTileLayouts(foods, { width, height }, { radius, fontSize: fontSizes.name, fontScale }),
     [foods, width, height, radius, fontSizes.name, fontScale],
@@ -41,8 +39,7 @@ export function useTileLayouts(foods: Food[], { width, height }: Size): TileLayo
 function getTileLayouts(foods: Food[], tile: Size, style: TileStyle): TileLayout[] {
   const padding = Math.min(MAX_PADDING, Math.ceil(tile.width / 26));
   const width = tile.width - 2 * padding;
-  const preferredFontSize = Math.max(MIN_PREFERRED_FONT_SIZE, width / PREFERRED_LINE_WIDTH_EM);
-  const maxFontSize = Math.floor(Math.min(style.fontSize, preferredFontSize) * style.fontScale);
+  const maxFontSize = getNameFontSize(tile, width, style.fontSize, style.fontScale);
   const countLines = (food: Food): number => estimateLineCount(food.name, maxFontSize, width);
   const sharedLineCounts = foods.map(countLines).filter((count) => count <= MAX_SHARED_LINE_COUNT);
 

@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANT_COLORS = {
   primary: { fill: 'accent', content: 'onAccent' },
@@ -16,6 +17,7 @@ interface Props {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Left out with large text. */
   icon?: IconComponent;
   /** 48 dp high instead of 56, for use inside a card or a toolbar. */
   isCompact?: boolean;
@@ -35,6 +37,7 @@ export function Button({
   'aria-label': accessibleName = label,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -50,7 +53,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon icon={icon} size={20} color={content} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} size={20} color={content} />}
       <Text variant={isCompact ? 'label' : 'rowTitle'} color={content} align="center">
         {label}
       </Text>

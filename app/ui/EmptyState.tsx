@@ -9,16 +9,24 @@ import { SPACING } from './theme';
 interface Props {
   title: string;
   message?: string;
-  /** Shown instead of the empty plate. */
+  /** The default is the empty plate. */
+  illustration?: ReactNode;
+  /** Shown instead of illustration. */
   icon?: IconComponent;
   /** The Buttons for the next action. */
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, children }: Props): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  illustration = <DividedPlate width={168} />,
+  icon,
+  children,
+}: Props): ReactElement {
   return (
     <View style={styles.container}>
-      {icon ? <IconTile icon={icon} size={72} /> : <DividedPlate width={168} />}
+      {icon ? <IconTile icon={icon} size={72} /> : illustration}
       <View style={styles.group}>
         <Text role="heading" variant="heading" align="center">
           {title}

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   square: { width: '100%', aspectRatio: 1 },
   muted: { opacity: 0.6 },
   fill: { width: '100%', height: '100%' },
-  inset: { width: '90%', height: '90%' },
+  inset: { width: '92%', height: '92%' },
 });

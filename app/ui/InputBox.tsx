@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { FONTS, RADII, SPACING, useTheme } from './theme';
 
@@ -32,6 +32,8 @@ export function InputBox({
       <TextInput
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        // iOS takes the cursor's color from selectionColor. Android would draw it opaque behind text.
+        selectionColor={Platform.select({ ios: colors.accent })}
         maxFontSizeMultiplier={2}
         {...inputProps}
         onFocus={(event) => {

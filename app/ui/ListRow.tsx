@@ -6,10 +6,12 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { SPACING } from './theme';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   subtitle?: string;
+  /** Left out with large text. */
   icon?: IconComponent;
   /** Shown instead of an icon, such as a FoodPicture. */
   leading?: ReactNode;
@@ -29,10 +31,11 @@ export function ListRow({
   isDestructive = false,
   ...accessibilityProps
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : leading}
-      <View style={styles.texts}>
+      {icon && !isLargeText ? <IconTile icon={icon} isDestructive={isDestructive} /> : leading}
+      <View accessible={!onPress} style={styles.texts}>
         <Text variant="rowTitle" color={isDestructive ? 'destructive' : 'textPrimary'}>
           {title}
         </Text>

@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, SPACING } from './theme';
 
+/** The header does not scroll, so it leaves the height to the content. */
+const MAX_TITLE_FONT_SCALE = 1.35;
+
 interface Props {
   title?: string;
   onBack?: () => void;
@@ -21,7 +24,13 @@ export function NavigationHeader({ title, onBack, onClose, trailing }: Props): R
         {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
       </View>
       {title ? (
-        <Text role="heading" variant="rowTitle" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="rowTitle"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
       ) : null}

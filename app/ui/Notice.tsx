@@ -5,12 +5,16 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 import { TONE_COLORS, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
   message: string;
   title?: string;
   icon?: IconComponent;
   tone?: Tone;
+  /** Has a screen reader speak it, for a notice that appears on a screen that is already open. */
+  isAnnounced?: boolean;
   /** Compact text Buttons, shown under the message. */
   children?: ReactNode;
 }
@@ -21,20 +25,23 @@ export function Notice({
   title,
   icon = Info,
   tone = 'notice',
+  isAnnounced = false,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
+  const isLargeText = useIsLargeText();
+  useAnnouncement(isAnnounced ? (title ?? message) : null);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Icon icon={icon} size={20} color={content} />
+    <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      {!isLargeText && <Icon icon={icon} size={20} color={content} />}
       <View style={styles.body}>
         {title ? (
           <Text variant="label" color={content}>
             {title}
           </Text>
         ) : null}
-        <Text variant="tileLabel" color={content} style={styles.message}>
+        <Text color={content} style={styles.message}>
           {message}
         </Text>
         {children && <View style={styles.actions}>{children}</View>}
@@ -52,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   body: { flex: 1 },
-  message: { lineHeight: 20 },
+  message: { fontSize: 15, lineHeight: 20 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

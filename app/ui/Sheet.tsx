@@ -1,5 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import {
+  Animated,
+  Easing,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BannerOutlet } from './BannerOutlet';
 import { Overlay } from './Overlay';
@@ -20,6 +27,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would hide the sheet.
+  useLayoutEffect(() => {
+    if (isOpen && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   useEffect(() => {
     if (!isMounted) {

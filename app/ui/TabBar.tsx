@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING, useTheme } from './theme';
@@ -39,11 +39,18 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: Props)
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'textSecondary';
           const icon = icons[route.name];
+          const label = descriptors[route.key]?.options.title ?? route.name;
           return (
             <Touchable
               key={route.key}
               role="tab"
               aria-selected={isSelected}
+              // The tab role has no trait on iOS, so VoiceOver would read the label as plain text.
+              aria-valuetext={Platform.select({
+                ios: `tab, ${index + 1} of ${state.routes.length}`,
+              })}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => selectTab(route)}
               style={styles.tab}
             >
@@ -62,7 +69,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: Props)
                 maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
               >
-                {descriptors[route.key]?.options.title ?? route.name}
+                {label}
               </Text>
             </Touchable>
           );

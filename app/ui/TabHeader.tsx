@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
+import { estimateTextWidth } from './textWidth';
 import { MIN_TARGET_SIZE, SPACING } from './theme';
+import { useContentWidth } from './useContentWidth';
+
+const MIN_FONT_SIZE = 22;
+const MAX_FONT_SIZE = 30;
 
 interface Props {
   title: string;
@@ -10,16 +15,20 @@ interface Props {
   trailing?: ReactNode;
 }
 
+/** A long title shrinks before it wraps, so that a change of title moves nothing below it. */
 export function TabHeader({ title, overline, trailing }: Props): ReactElement {
+  const titleWidth = useContentWidth() - MIN_TARGET_SIZE - SPACING.sm;
+  const fittedSize = Math.floor(titleWidth / estimateTextWidth(title));
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, fittedSize));
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline ? (
-          <Text variant="tileLabel" color="textSecondary">
+          <Text variant="tileLabel" color="textSecondary" maxFontSizeMultiplier={1.35}>
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" style={{ fontSize }}>
           {title}
         </Text>
       </View>

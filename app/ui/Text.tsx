@@ -3,7 +3,8 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONTS, useTheme, type ColorName } from './theme';
 
 const MAX_FONT_SCALE = 2;
-const MAX_TITLE_FONT_SCALE = 1.5;
+/** Type that starts large grows less, as in the system's own text styles. */
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { title: 1.35, heading: 1.75 };
 
 const variantStyles = StyleSheet.create({
   title: { fontFamily: FONTS.extraBold, fontSize: 30, lineHeight: 37, letterSpacing: -0.3 },
@@ -16,8 +17,10 @@ const variantStyles = StyleSheet.create({
   captionBold: { fontFamily: FONTS.extraBold, fontSize: 13, lineHeight: 18 },
 });
 
+type Variant = keyof typeof variantStyles;
+
 interface Props extends TextProps {
-  variant?: keyof typeof variantStyles;
+  variant?: Variant;
   color?: ColorName;
   align?: 'center' | 'right';
 }
@@ -32,7 +35,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

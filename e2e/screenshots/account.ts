@@ -33,6 +33,10 @@ test('welcome', async ({ openDevices }) => {
   await phone.openLink('childmealmenu://sign-in#code=BCDFGHJK');
   await getButton(phone, 'Email me a sign-in link').click();
   await captureText(phone, 'Type one email address', 'welcome-errors');
+  await phone.setOffline(true);
+  await phone.page.getByLabel('Your email').fill('kim@example.com');
+  await getButton(phone, 'Email me a sign-in link').click();
+  await captureText(phone, 'Couldn’t send the link', 'welcome-offline');
 });
 
 test('sign-in', async ({ openDevice, server }) => {
@@ -114,6 +118,7 @@ test('settings', async ({ openDevice, server }) => {
     chosenFoodIds: ['toast'],
   });
   await signIn(server, 'parent@example.com');
+  await phone.setPushPermission('denied');
   await getButton(phone, 'Settings').click();
   await captureText(phone, 'Remove', 'settings');
   await phone.page.getByRole('link', { name: 'Privacy' }).evaluate((link) => link.scrollIntoView());
@@ -164,6 +169,7 @@ test('settings with large text', async ({ openDevice }) => {
   await phone.setTextSizePercent(200);
   await getButton(phone, 'Settings').click();
   await captureScreen(phone, 'large-settings');
+  await captureSheet(phone, 'Sign out', 'large-sign-out');
   await tapRow(phone, 'Free plan');
   await getHeading(phone, 'See the whole picture').waitFor();
   await phone.page.getByRole('radio', { name: /Monthly/ }).click();

@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
-import { addFoods, getHeading, getPrepareCheckboxes, submitFoods } from '../fixtures/menuActions';
+import {
+  addFoods,
+  getHeading,
+  getPrepareCheckboxes,
+  openMenuActions,
+  submitFoods,
+} from '../fixtures/menuActions';
 import { DINNER, LONG_TEXT_SETUP, LUNCHBOX, MORNINGS } from '../fixtures/menuSetups';
 import { getButton } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
@@ -19,7 +25,7 @@ const CHOSEN_SETUP = {
 
 test('first run', async ({ openDevice }) => {
   const phone = await openDevice('phone', { stage: 'signedIn' });
-  await expect(getButton(phone, 'Pair a tablet')).toBeVisible();
+  await expect(getButton(phone, 'Pair the tablet')).toBeVisible();
   await captureScreen(phone, 'first-run');
 });
 
@@ -68,6 +74,9 @@ test('done and ran out', async ({ openDevice }) => {
 test('nothing chosen', async ({ openDevice }) => {
   const phone = await openDevice('phone', { ...CHOSEN_SETUP, chosenFoodIds: [] });
   await captureScreen(phone, 'nothing-chosen');
+
+  await openMenuActions(phone, 'Tuesday dinner');
+  await captureScreen(phone, 'recent-menu-sheet');
 });
 
 test('offline and stale', async ({ openDevice, advanceClock }) => {

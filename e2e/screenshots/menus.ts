@@ -1,3 +1,4 @@
+import { LIBRARY } from '@child-meal-menu/catalog/library';
 import { expect } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
 import { getHeading, openMenuActions, openTab, submitFoods } from '../fixtures/menuActions';
@@ -20,6 +21,10 @@ test('saved menus', async ({ openDevice }) => {
 
   await openMenuActions(phone, 'Mornings');
   await captureScreen(phone, 'list-actions');
+
+  await getButton(phone, 'Delete').tap();
+  await expect(getButton(phone, 'Undo')).toBeVisible();
+  await captureScreen(phone, 'list-undo');
 });
 
 test('new menu', async ({ openDevice }) => {
@@ -56,6 +61,25 @@ test('preview', async ({ openDevice }) => {
   await getButton(phone, 'Open and edit').tap();
   await getButton(phone, 'Preview').tap();
   await captureScreen(phone, 'preview');
+
+  await submitFoods(phone, ['Pancakes', 'Milk']);
+  await captureScreen(phone, 'preview-done');
+});
+
+test('a full menu', async ({ openDevice }) => {
+  const foodIds = LIBRARY.slice(0, 17).map(({ food }) => food.id);
+  const sections = [
+    ...['Main', 'Side', 'Drink', 'Dessert', 'Snack'].map((name, index) => ({
+      name,
+      foodIds: [foodIds[index]],
+    })),
+    { name: 'Extra', pickLimit: 5, foodIds: foodIds.slice(5) },
+  ];
+  const phone = await openDevice('phone', { savedMenus: [{ title: 'Party', sections }] });
+  await openMenuActions(phone, 'Party');
+  await getButton(phone, 'Open and edit').tap();
+  await phone.page.getByText('A menu holds up to 6 sections.').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'builder-full');
 });
 
 test('longest text', async ({ openDevice }) => {

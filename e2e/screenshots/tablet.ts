@@ -180,3 +180,40 @@ test('cards', async ({ openDevice, server }) => {
   await parent.cancelMenu(menu);
   await captureTablet(tablet, 'card-taken-back', 'Menu put away');
 });
+
+test('an answer that cannot be stored', async ({ openDevice }) => {
+  const tablet = await openDevice('tablet', { sentMenu: DINNER });
+  await tapTile(tablet, 'Chicken nuggets');
+  await tablet.setFailingDatabaseOperations(['write']);
+  await freezeClock(tablet);
+  await getButton(tablet, 'Done').tap();
+  await captureTablet(tablet, 'menu-not-stored', 'Show your grown-up');
+
+  await tablet.restart(({ databases }) => databases.setFailingOperations(['read']));
+  await captureScreen(tablet, 'load-failed');
+});
+
+test('join with large text', async ({ openDevice }) => {
+  const tablet = await openDevice('tablet', { stage: 'fresh' });
+  await tablet.setTextSizePercent(200);
+  await openJoinScreen(tablet);
+  await typeFamilyCode(tablet, 'K7M4TX');
+  await captureTablet(tablet, 'large-join', 'Ask your grown-up for a new code');
+});
+
+test('choosing with large text', async ({ openDevice }) => {
+  const sections = [{ name: 'Main', pickLimit: 2, foodIds: FOOD_IDS }, DINNER.sections[2]];
+  const tablet = await openDevice('tablet', { sentMenu: { title: 'Lunch', sections } });
+  await tablet.setTextSizePercent(200);
+  await getButton(tablet, 'Not now').tap();
+  await captureTablet(tablet, 'large-not-now', 'Keep choosing');
+
+  await getButton(tablet, 'Keep choosing').tap();
+  await tapTile(tablet, 'Chicken nuggets');
+  await tapTile(tablet, 'Strawberries');
+  await captureTablet(tablet, 'large-menu', 'You can choose up to 2');
+
+  await freezeClock(tablet);
+  await getButton(tablet, 'Done').tap();
+  await captureTablet(tablet, 'large-sent', 'Sent to your grown-up');
+});

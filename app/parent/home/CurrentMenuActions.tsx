@@ -52,7 +52,7 @@ export function CurrentMenuActions({ menu, status, sender }: Props): ReactElemen
         <Button
           label="Choose on this phone"
           icon={Smartphone}
-          variant="secondary"
+          variant={status === 'noTablet' || status === 'offline' ? 'primary' : 'secondary'}
           isCompact
           onPress={localAction.run}
         />

@@ -9,7 +9,7 @@ import { getOmittedFoodNames } from '../menus/omittedFoods';
 import type { MenuSender } from '../menus/useMenuSender';
 import { useParentClient } from '../ParentClientContext';
 import { CurrentMenuActions } from './CurrentMenuActions';
-import { FoodStrip } from './FoodStrip';
+import { FoodStrip } from '../menus/FoodStrip';
 import { describeMealTime } from './homeText';
 import type { HomeStatus } from './homeView';
 import { MealCard } from './MealCard';

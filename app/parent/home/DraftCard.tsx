@@ -11,7 +11,7 @@ import { MenuRow } from '../menus/MenuRow';
 import type { MenuSender } from '../menus/useMenuSender';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
-import { FoodStrip } from './FoodStrip';
+import { FoodStrip } from '../menus/FoodStrip';
 import { MealCard } from './MealCard';
 
 interface Props {

@@ -72,12 +72,13 @@ test('a Send that fails to reach the disk is reported', async () => {
   expect(await screen.findByText('The menu wasn’t sent. Please try again.')).toBeOnTheScreen();
 });
 
-test('sending the menu that the child is choosing from says that it is already sent', async () => {
-  await renderHome({ sentMenu: DINNER });
+test('the current menu is not repeated under Send again', async () => {
+  await renderHome({ savedMenus: [DINNER] });
 
   await pressButton('Send Dinner');
 
-  expect(await screen.findByText('You already sent this menu.')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Take back' });
+  expect(screen.queryByRole('button', { name: 'Send Dinner' })).not.toBeOnTheScreen();
 });
 
 test('Send now delivers a stale Send', async () => {

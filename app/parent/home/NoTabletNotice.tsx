@@ -15,7 +15,7 @@ export function NoTabletNotice({ message }: { message: string }): ReactElement |
   return (
     <Notice icon={Tablet} title="No tablet is paired" message={message}>
       <Button
-        label="Pair a tablet"
+        label="Pair the tablet"
         variant="text"
         isCompact
         onPress={() => navigation.navigate('PairTablet')}

@@ -5,7 +5,6 @@ import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { describeMissingChoice } from '../history/historyText';
 import { HOME_ENTRIES } from '../journal/journalTables';
 import { getAvailableChosenFoods } from '../journal/offers';
@@ -16,8 +15,6 @@ import { describeMealTime } from './homeText';
 import { MealCard } from './MealCard';
 import { PlateActions } from './PlateActions';
 import { PrepareList } from './PrepareList';
-
-const LATE_CHOICE_MESSAGE = 'Chosen from the earlier menu';
 
 interface Props {
   plate: Plate;
@@ -32,7 +29,6 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
   const dismissAction = useAction(() =>
     store.write((transaction) => transaction.deleteRecord(HOME_ENTRIES, plate.id)),
   );
-  useAnnouncement(kind === 'late' ? LATE_CHOICE_MESSAGE : null);
 
   return (
     <MealCard
@@ -40,7 +36,9 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
       detail={describeMealTime(menu, choice.submittedAt, services.clock.now())}
       step={kind === 'latest' ? 'Done' : undefined}
     >
-      {kind === 'late' && <Notice icon={History} message={LATE_CHOICE_MESSAGE} />}
+      {kind === 'late' && (
+        <Notice icon={History} message="Chosen from the earlier menu" isAnnounced />
+      )}
       {foods.length > 0 ? (
         <PrepareList plate={plate} foods={foods} isHiddenOncePrepared={kind === 'unprepared'} />
       ) : (

@@ -1,6 +1,7 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
@@ -25,6 +26,11 @@ export function PrepareList({
       {foods.map((food) => (
         <PrepareCheckbox key={food.id} food={food} {...plateProps} />
       ))}
+      <Text variant="caption" color="textSecondary">
+        {getUnpreparedFoods(plateProps.plate).length > 0
+          ? 'Check off each food as you prepare it.'
+          : 'Everything is prepared.'}
+      </Text>
     </View>
   );
 }
@@ -63,5 +69,5 @@ function PrepareCheckbox({
 }
 
 const styles = StyleSheet.create({
-  list: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
+  list: { marginTop: -SPACING.sm },
 });

@@ -58,7 +58,7 @@ export function RanOutSheet({
   return (
     <Sheet isOpen={isOpen} title="What ran out?" footer={footer} onClose={closeSheet}>
       <Text color="textSecondary">
-        {`${childNickname} will see it as “No more today” and can choose something else. The other picks stay.`}
+        {`${childNickname} will see it as “No more today” and can choose something else. The other choices stay.`}
       </Text>
       <Card isList>
         {chosenFoods.map((food) => (

@@ -3,7 +3,6 @@ import { useValue } from '../../storage/hooks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useParentClient } from '../ParentClientContext';
 import { REJECTED_OPERATION } from '../sync/parentOutbox';
 import { describeRejection } from './homeText';
@@ -15,11 +14,10 @@ export function RejectionNotice(): ReactElement | null {
   const dismissAction = useAction(() =>
     store.write((transaction) => transaction.setValue(REJECTED_OPERATION, null)),
   );
-  useAnnouncement(message);
 
   if (!message) return null;
   return (
-    <Notice message={message}>
+    <Notice message={message} isAnnounced>
       <Button label="Dismiss" variant="text" isCompact onPress={dismissAction.run} />
     </Notice>
   );

@@ -1,14 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import type { Reader } from '../../storage/definitions';
 import { useReader } from '../../storage/hooks';
 import { getLocalDate } from '../../time/calendarDate';
 import { Button } from '../../ui/Button';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { Text } from '../../ui/Text';
+import { composeMenu } from '../menus/composeMenu';
 import { getDefaultSlot } from '../menus/menuDefaults';
 import { MenuList } from '../menus/MenuList';
-import { getRecentMenus } from '../menus/recentMenus';
+import { getRecentMenus, type ListedMenu } from '../menus/recentMenus';
 import { getSavedMenus } from '../menus/savedMenus';
+import { isAlreadySent } from '../menus/sendMenu';
+import { getCurrentMenu } from '../menus/sentMenus';
 import type { MenuSender } from '../menus/useMenuSender';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
@@ -33,24 +36,21 @@ export function SendAgainSection({ sender, hasNewMenuButton }: Props): ReactElem
   const menus = [
     ...savedMenus.slice(0, MAX_SAVED_MENU_COUNT),
     ...getRecentMenus(reader, getLocalDate(now)),
-  ];
+  ].filter((menu) => !isCurrentMenu(reader, menu, now));
 
-  if (menus.length === 0 && !hasNewMenuButton) return null;
-  const newMenuButton = hasNewMenuButton && (
+  const newMenuButton = hasNewMenuButton ? (
     <Button
       label="New menu"
       icon={Plus}
-      variant="text"
+      variant={menus.length > 0 ? 'text' : 'secondary'}
       isCompact
       onPress={() => navigation.navigate('MenuBuilder', {})}
     />
-  );
+  ) : null;
+  if (menus.length === 0) return newMenuButton;
   return (
     <>
       <SectionHeading title="Send again" trailing={newMenuButton} />
-      {menus.length === 0 && (
-        <Text color="textSecondary">Menus that you send or save will be here.</Text>
-      )}
       <MenuList menus={menus} sender={sender} />
       {savedMenus.length > MAX_SAVED_MENU_COUNT && (
         <Button
@@ -62,4 +62,11 @@ export function SendAgainSection({ sender, hasNewMenuButton }: Props): ReactElem
       )}
     </>
   );
+}
+
+/** Whether listedMenu is the one that Home already shows at the top. */
+function isCurrentMenu(reader: Reader, listedMenu: ListedMenu, now: number): boolean {
+  if (listedMenu.id === getCurrentMenu(reader, now)?.menu.id) return true;
+  const menu = composeMenu(reader, listedMenu, 'today', now);
+  return menu !== null && isAlreadySent(reader, menu, now);
 }

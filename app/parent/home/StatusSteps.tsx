@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const STEP_GAP = 6;
 const STEPS = ['Draft', 'Sent', 'Choosing', 'Done'] as const;
@@ -10,6 +11,7 @@ export type StatusStep = (typeof STEPS)[number];
 export function StatusSteps({ step }: { step: StatusStep }): ReactElement {
   const { colors } = useTheme();
   const stepIndex = STEPS.indexOf(step);
+  const labels = useIsLargeText() ? [step] : STEPS;
   return (
     <View accessible role="img" aria-label={`Status: ${step}`} style={styles.steps}>
       <View style={styles.bars}>
@@ -24,7 +26,7 @@ export function StatusSteps({ step }: { step: StatusStep }): ReactElement {
         ))}
       </View>
       <View style={styles.labels}>
-        {STEPS.map((label) => (
+        {labels.map((label) => (
           <Text
             key={label}
             variant={label === step ? 'captionBold' : 'caption'}

@@ -27,7 +27,7 @@ export function LocalSelectionScreen({ state }: { state: LocalSelection }): Reac
       <SentView
         title="Show your grown-up"
         foods={getChosenFoods(state.menu, state.selections)}
-        corner={<HoldToExitButton />}
+        exitControl={<HoldToExitButton />}
       />
     );
   }
@@ -41,8 +41,8 @@ export function LocalSelectionScreen({ state }: { state: LocalSelection }): Reac
       onSelectionsChange={(selections) =>
         void saveLocalSelections(client, selections).catch(logFailure)
       }
-      onDone={(selections) => void submitLocalChoice(client, selections).catch(logFailure)}
-      onNotNow={() => void submitLocalChoice(client, []).catch(logFailure)}
+      onDone={(selections) => submitLocalChoice(client, selections)}
+      onNotNow={() => submitLocalChoice(client, [])}
     />
   );
 }

@@ -14,14 +14,14 @@ interface Props {
 }
 
 export function AddFoodsButton({ sectionName, tileSize, onPress }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Touchable
       aria-label={`Add foods to ${sectionName}`}
       onPress={() => onPress()}
       style={[
         styles.button,
-        { borderColor: colors.chartBar },
+        { borderColor: isDark ? colors.plateRim : colors.plateEdge },
         tileSize === null ? styles.wide : { width: tileSize, height: tileSize },
       ]}
     >
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: RADII.control,
   },

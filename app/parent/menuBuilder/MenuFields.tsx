@@ -5,6 +5,7 @@ import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TextField } from '../../ui/TextField';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { getMealDate } from '../menus/composeMenu';
 import { moveItem } from '../menus/editSections';
 import { findTitleError } from '../menus/menuDraft';
@@ -22,6 +23,7 @@ const VISIBLE_SLOT_COUNT = 3;
 export function MenuFields({ editor }: { editor: DraftEditor }): ReactElement {
   const { clock } = useServices();
   const { draft, content, mealDay, updateDraft } = editor;
+  const isLargeText = useIsLargeText();
   const [slots] = useState(() => orderSlots(content.slot));
   return (
     <>
@@ -37,7 +39,7 @@ export function MenuFields({ editor }: { editor: DraftEditor }): ReactElement {
         returnKeyType="done"
         onChangeText={(title) => updateDraft(() => ({ title }))}
       />
-      <ChipRow label="Meal" isScrollable>
+      <ChipRow label="Meal" isScrollable={!isLargeText}>
         {slots.map((slot) => (
           <Chip
             key={slot}

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useContentWidth } from '../../ui/useContentWidth';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useFamily } from '../settings/useFamily';
 
 // Outside these limits the nickname would stack the buttons, leaving little room above the keyboard.
@@ -20,13 +21,17 @@ interface Props {
 
 export function MenuFooter({ isSaved, onSave, onSend }: Props): ReactElement {
   const { childNickname } = useFamily();
+  const isLargeText = useIsLargeText();
   const hasRoomForNickname =
-    useContentWidth() >= MIN_CONTENT_WIDTH && countCodePoints(childNickname) <= MAX_NICKNAME_LENGTH;
+    useContentWidth() >= MIN_CONTENT_WIDTH &&
+    !isLargeText &&
+    countCodePoints(childNickname) <= MAX_NICKNAME_LENGTH;
+  const saveLabel = isLargeText ? 'Save' : 'Save menu';
   const sendLabel = `Send to ${childNickname}`;
   return (
     <ButtonRow>
       <Button
-        label={isSaved ? 'Saved' : 'Save menu'}
+        label={isSaved ? 'Saved' : saveLabel}
         icon={isSaved ? BookmarkCheck : Bookmark}
         variant="secondary"
         isDisabled={isSaved}

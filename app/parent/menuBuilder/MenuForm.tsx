@@ -83,7 +83,10 @@ export function MenuForm({ draftId, editor, isActive, onAddFoods }: Props): Reac
   return (
     <Screen header={header} footer={footer}>
       {editor.hasWriteFailed && (
-        <Notice message="Your last change couldn’t be saved. Check that this phone has free storage." />
+        <Notice
+          message="Your last change couldn’t be saved. Check that this phone has free storage."
+          isAnnounced
+        />
       )}
       <MenuFields editor={editor} />
       <SectionList

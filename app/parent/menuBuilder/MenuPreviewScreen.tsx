@@ -21,7 +21,7 @@ export function MenuPreviewScreen({ route, navigation }: ScreenProps<'MenuPrevie
       <SentView
         title="This was a preview"
         foods={getChosenFoods(menu, answer)}
-        corner={exitButton}
+        exitControl={exitButton}
       />
     );
   }

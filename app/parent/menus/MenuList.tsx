@@ -9,10 +9,11 @@ import type { MenuSender } from './useMenuSender';
 interface Props {
   menus: ListedMenu[];
   sender: MenuSender;
+  isExpanded?: boolean;
 }
 
 /** A row's button sends its menu for today. The rest of the row opens the menu's other actions. */
-export function MenuList({ menus, sender }: Props): ReactElement {
+export function MenuList({ menus, sender, isExpanded }: Props): ReactElement {
   const [openMenuId, setOpenMenuId] = useState<string | null>(null);
   return (
     <>
@@ -20,6 +21,7 @@ export function MenuList({ menus, sender }: Props): ReactElement {
         <MenuRow
           key={menu.id}
           content={menu}
+          isExpanded={isExpanded}
           category={isSavedMenu(menu) ? undefined : 'Recent'}
           onPress={() => setOpenMenuId(menu.id)}
         >

@@ -1,55 +1,56 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReader } from '../../storage/hooks';
 import { Card } from '../../ui/Card';
 import { FoodStack } from '../../ui/FoodStack';
-import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { formatFoodCount } from '../foods/foodCount';
+import { useContentWidth } from '../../ui/useContentWidth';
 import { useParentClient } from '../ParentClientContext';
 import { getKitchenItems } from './composeMenu';
-import type { MenuContent } from './menuTemplates';
-import { getOutOfStockNames } from './omittedFoods';
-import { SLOT_LABELS } from './slotLabels';
+import { FoodStrip } from './FoodStrip';
+import { MenuSummary, type MenuSummaryProps } from './MenuSummary';
 
-/** The width of a FoodStack of three foods, so that the titles of a list line up. */
-const STACK_WIDTH = 108;
+/** In less width than this, at the default text size, a title beside the pictures would break. */
+const MIN_COLLAPSED_WIDTH = 300;
 
-interface Props {
-  content: MenuContent;
-  /** Starts the second line. The default is the meal slot. */
-  category?: string;
+interface Props extends MenuSummaryProps {
+  /** Shows a line of large pictures below the title, as a narrow screen or large text always does. */
+  isExpanded?: boolean;
   onPress(): void;
-  /** The IconButtons at the end of the row. */
+  /** The IconButton at the end of the row. */
   children: ReactNode;
 }
 
 export function MenuRow({
-  content,
-  category = SLOT_LABELS[content.slot],
+  isExpanded = false,
   onPress,
   children,
+  ...summaryProps
 }: Props): ReactElement {
   const reader = useReader(useParentClient().store);
-  const foods = getKitchenItems(reader, content.sections).map((item) => item.food);
-  const outOfStockNames = getOutOfStockNames(reader, content);
+  const foods = getKitchenItems(reader, summaryProps.content.sections).map((item) => item.food);
+  const isNarrow = useContentWidth() < MIN_COLLAPSED_WIDTH * useWindowDimensions().fontScale;
+
+  if (isExpanded || isNarrow) {
+    return (
+      <View>
+        <Card onPress={onPress} style={styles.expandedCard}>
+          <View style={styles.expandedTexts}>
+            <MenuSummary {...summaryProps} />
+          </View>
+          <FoodStrip foods={foods} />
+        </Card>
+        <View style={styles.cornerButton}>{children}</View>
+      </View>
+    );
+  }
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
-        <View style={styles.stack}>
-          <FoodStack foods={foods} />
-        </View>
+        <FoodStack foods={foods} />
         <View style={styles.texts}>
-          <Text variant="rowTitle">{content.title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${category} · ${formatFoodCount(foods.length)}`}
-          </Text>
-          {outOfStockNames.length > 0 && (
-            <Text variant="caption" color="onNotice">
-              {`Out for now: ${outOfStockNames.join(', ')}`}
-            </Text>
-          )}
+          <MenuSummary {...summaryProps} />
         </View>
       </Touchable>
       {children}
@@ -63,11 +64,15 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    columnGap: SPACING.md,
+    gap: SPACING.md,
   },
-  stack: { width: STACK_WIDTH },
-  texts: { flexGrow: 1, flexBasis: 100 },
+  texts: { flex: 1 },
+  expandedCard: { paddingTop: SPACING.md },
+  expandedTexts: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    marginRight: MIN_TARGET_SIZE + SPACING.xs,
+  },
+  cornerButton: { position: 'absolute', top: SPACING.md, right: SPACING.lg },
 });

@@ -3,11 +3,17 @@ import { DINNER } from '../../../test/meals';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createTestFamily } from '../../../test/testFamily';
+import { getSavedMenus } from './savedMenus';
+import { sendMenu } from './sendMenu';
+
+async function openMenusTab(phone) {
+  await renderApp(phone);
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Menus' }));
+}
 
 async function openDinnerActions(setup = {}) {
   const { phone } = await createTestFamily({ savedMenus: [DINNER], ...setup });
-  await renderApp(phone);
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Menus' }));
+  await openMenusTab(phone);
   await pressButton(/^Dinner.*3 foods/);
 }
 
@@ -35,4 +41,14 @@ test('Send for tomorrow asks first while the child is choosing', async () => {
   await pressButton('Send for tomorrow');
 
   expect(await screen.findByRole('heading', { name: 'Replace the menu?' })).toBeOnTheScreen();
+});
+
+test('sending the current menu again says that it is already sent', async () => {
+  const { phone, parent } = await createTestFamily({ savedMenus: [DINNER] });
+  await sendMenu(parent, getSavedMenus(parent.store)[0], 'today');
+  await openMenusTab(phone);
+
+  await pressButton('Send Dinner');
+
+  expect(await screen.findByText('You already sent this menu.')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function MenusScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title="Menus" />}>
       <Button label="New menu" icon={Plus} isCompact onPress={openBuilder} />
-      <MenuList menus={savedMenus} sender={sender} />
+      <MenuList menus={savedMenus} sender={sender} isExpanded />
       <Text variant="caption" color="textSecondary" align="center">
         Tap a menu to edit it or see more ways to use it.
       </Text>

@@ -82,7 +82,7 @@ export function useMenuSender(onSent: () => void): MenuSender {
       <ConfirmSheet
         isOpen={pending !== null}
         title="Replace the menu?"
-        message={`${childNickname} is choosing right now. The tablet will change to this menu, and the picks so far are cleared.`}
+        message={`${childNickname} is choosing right now. The tablet will change to this menu, and the choices so far are cleared.`}
         confirmLabel="Replace menu"
         cancelLabel="Keep the current menu"
         onConfirm={confirmReplacement}

@@ -9,6 +9,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useValue } from '../../storage/hooks';
 import { useTheme } from '../../ui/theme';
+import { useReduceMotion } from '../../ui/useReduceMotion';
 import { BackupScreen } from '../backup/BackupScreen';
 import { PlateDetailScreen } from '../history/PlateDetailScreen';
 import { FoodFormScreen } from '../kitchen/FoodFormScreen';
@@ -34,6 +35,7 @@ export function ParentNavigator(): ReactElement {
   const setupStep = useValue(useParentClient().store, SETUP_STEP);
   const { colors, isDark } = useTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
+  const animation = useReduceMotion() ? 'fade' : 'default';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
@@ -46,7 +48,7 @@ export function ParentNavigator(): ReactElement {
   // Every screen is a card: on iOS a modal presentation would cover the banners.
   return (
     <NavigationContainer ref={navigation} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {setupStep === 'pairing' && (
           <Stack.Screen name="SetupPairing" component={SetupPairingScreen} />
         )}

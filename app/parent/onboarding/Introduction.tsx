@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 interface Props {
@@ -14,9 +15,10 @@ interface Props {
 /** The top of a sign-in screen. It shrinks while the keyboard is open, so that the form stays visible. */
 export function Introduction({ illustration, title, message, align }: Props): ReactElement {
   const isKeyboardOpen = useIsKeyboardOpen();
+  const hasIllustration = !useIsLargeText() && !isKeyboardOpen;
   return (
     <View style={styles.container}>
-      {!isKeyboardOpen && <View style={styles.illustration}>{illustration}</View>}
+      {hasIllustration && <View style={styles.illustration}>{illustration}</View>}
       <Text role="heading" variant={isKeyboardOpen ? 'heading' : 'title'} align={align}>
         {title}
       </Text>

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Installation, OnboardingSession } from '../../session/installation';
 import { BannerHost } from '../../ui/BannerHost';
+import { FadeIn } from '../../ui/FadeIn';
 import { CheckEmailScreen } from './CheckEmailScreen';
 import { ChildProfileScreen } from './ChildProfileScreen';
 import type { SignInLink } from './useSignInLink';
@@ -18,21 +20,27 @@ export function OnboardingApp({ installation, session, link }: Props): ReactElem
   const [emailText, setEmailText] = useState('email' in session ? session.email : '');
   return (
     <BannerHost>
-      {session.status === 'signedOut' && (
-        <WelcomeScreen
-          installation={installation}
-          signOutReason={session.reason}
-          link={link}
-          emailText={emailText}
-          onEmailChange={setEmailText}
-        />
-      )}
-      {session.status === 'awaitingCode' && (
-        <CheckEmailScreen installation={installation} email={session.email} link={link} />
-      )}
-      {session.status === 'awaitingFamily' && (
-        <ChildProfileScreen installation={installation} email={session.email} />
-      )}
+      <FadeIn key={session.status} style={styles.screen}>
+        {session.status === 'signedOut' && (
+          <WelcomeScreen
+            installation={installation}
+            signOutReason={session.reason}
+            link={link}
+            emailText={emailText}
+            onEmailChange={setEmailText}
+          />
+        )}
+        {session.status === 'awaitingCode' && (
+          <CheckEmailScreen installation={installation} email={session.email} link={link} />
+        )}
+        {session.status === 'awaitingFamily' && (
+          <ChildProfileScreen installation={installation} email={session.email} />
+        )}
+      </FadeIn>
     </BannerHost>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

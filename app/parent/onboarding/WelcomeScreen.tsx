@@ -46,7 +46,7 @@ interface Props extends EmailFormProps {
 }
 
 export function WelcomeScreen({ signOutReason, link, ...formProps }: Props): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [hasUnrequestedLink, setHasUnrequestedLink] = useState(false);
   const join = useAction(() => startJoining(formProps.installation));
@@ -54,7 +54,7 @@ export function WelcomeScreen({ signOutReason, link, ...formProps }: Props): Rea
 
   const noticeName = hasUnrequestedLink ? 'unrequestedLink' : signOutReason;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
-  const fittedWidth = Math.min(height - RESERVED_HEIGHT, width * 0.82, MAX_PLATE_WIDTH);
+  const fittedWidth = Math.min(height - RESERVED_HEIGHT * fontScale, width * 0.82, MAX_PLATE_WIDTH);
   const plateWidth = Math.max(noticeName ? fittedWidth / 2 : fittedWidth, MIN_PLATE_WIDTH);
   const joinButton = (
     <Button
@@ -73,7 +73,7 @@ export function WelcomeScreen({ signOutReason, link, ...formProps }: Props): Rea
           message="Calm picture menus, from your phone to your child’s tablet."
           align={isTablet ? 'center' : undefined}
         />
-        {noticeName && !isKeyboardOpen && <Notice {...NOTICES[noticeName]} />}
+        {noticeName && !isKeyboardOpen && <Notice {...NOTICES[noticeName]} isAnnounced />}
         {isTablet ? (
           <>
             {!isKeyboardOpen && joinButton}

@@ -31,7 +31,7 @@ export function useFieldSubmit({ schema, onSubmit, describeError }: Options): Fi
       if (!(error instanceof ApiError || error instanceof NetworkError)) throw error;
       setErrorMessage(describeError(error));
     }
-  }, 'Couldn’t save on this phone. Try again.');
+  }, 'Couldn’t save on this phone. Please try again.');
 
   return { submit: run, isBusy, error: errorMessage, clearError: () => setErrorMessage(null) };
 }

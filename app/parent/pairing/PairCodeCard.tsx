@@ -27,7 +27,12 @@ export function PairCodeCard(): ReactElement {
   if (request.status === 'failed') {
     return (
       <Card style={styles.card}>
-        <Notice icon={CloudOff} title="Couldn’t get a code" message="Check your connection." />
+        <Notice
+          icon={CloudOff}
+          title="Couldn’t get a code"
+          message="Check your connection."
+          isAnnounced
+        />
         <Button label="Try again" icon={RefreshCw} isCompact onPress={requestNewCode} />
       </Card>
     );
@@ -35,7 +40,12 @@ export function PairCodeCard(): ReactElement {
   if (pairCode && now >= pairCode.expiresAt) {
     return (
       <Card style={styles.card}>
-        <Notice icon={Clock} title="The code has expired" message="A code works for 15 minutes." />
+        <Notice
+          icon={Clock}
+          title="The code has expired"
+          message="A code works for 15 minutes."
+          isAnnounced
+        />
         <Button label="New code" icon={RefreshCw} isCompact onPress={requestNewCode} />
       </Card>
     );

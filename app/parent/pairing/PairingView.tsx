@@ -24,7 +24,7 @@ export function PairingView(): ReactElement {
   const unpair = useAction(async () => {
     if (tablet) await removeDevice(client, tablet.id);
     closeSheet();
-    showBanner({ message: 'The tablet is unpaired.' });
+    showBanner({ message: 'Tablet unpaired' });
   }, 'Couldn’t unpair the tablet. Check your connection and try again.');
 
   return (

@@ -23,7 +23,7 @@ export function ChildSection(): ReactElement {
   const tablet = getTablet(reader);
   const setSpeechEnabled = useAction(
     (isSpeechEnabled: boolean) => updateFamily(client, { isSpeechEnabled }),
-    'Couldn’t save the setting. Try again.',
+    'Couldn’t save the setting. Please try again.',
   );
   return (
     <SettingsSection title="Your child">

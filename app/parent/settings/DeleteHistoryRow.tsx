@@ -20,8 +20,8 @@ export function DeleteHistoryRow(): ReactElement {
     await deleteSharedFiles(services.files, familyId);
     await deleteAllPlates(store);
     setIsOpen(false);
-    showBanner({ message: 'History deleted.' });
-  }, 'Couldn’t delete the history. Try again.');
+    showBanner({ message: 'History deleted' });
+  }, 'Couldn’t delete the history. Please try again.');
   return (
     <>
       <ListRow

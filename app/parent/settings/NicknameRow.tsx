@@ -26,7 +26,7 @@ export function NicknameRow(): ReactElement {
     await updateFamily(client, { childNickname: result.output });
     setIsOpen(false);
     setDraft(null);
-  }, 'Couldn’t save the nickname. Try again.');
+  }, 'Couldn’t save the nickname. Please try again.');
 
   return (
     <>

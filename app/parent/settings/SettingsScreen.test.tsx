@@ -31,7 +31,7 @@ test('a nickname that fails to save stays in its field', async () => {
 
   await saveNickname('Zoë');
 
-  await screen.findByText('Couldn’t save the nickname. Try again.');
+  await screen.findByText('Couldn’t save the nickname. Please try again.');
   expect(screen.getByLabelText('Name or nickname')).toHaveDisplayValue('Zoë');
 });
 

@@ -15,7 +15,7 @@ export function SignOutRow(): ReactElement {
   const unsentChanges = describeUnsentChanges(useReader(client.store));
   const hasUnsentChanges = unsentChanges.length > 0;
   const [isOpen, setIsOpen] = useState(false);
-  const { run, isBusy } = useAction(() => signOut(client), 'Couldn’t sign out. Try again.');
+  const { run, isBusy } = useAction(() => signOut(client), 'Couldn’t sign out. Please try again.');
   return (
     <>
       <ListRow

@@ -1,6 +1,8 @@
+import { getLibraryFood } from '@child-meal-menu/catalog/library';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { useReader } from '../../storage/hooks';
+import { BadgedPlate } from '../../ui/BadgedPlate';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useAction } from '../../ui/useAction';
@@ -9,6 +11,7 @@ import { useParentClient } from '../ParentClientContext';
 import { countPlates } from '../settings/plateCount';
 import { ENTITLEMENT } from './access';
 
+const PLATE_FOODS = ['cheese-pizza', 'strawberries', 'crackers'].map(getLibraryFood);
 const FEATURE_SUBJECTS = {
   history: 'History comes',
   insights: 'Insights come',
@@ -28,11 +31,12 @@ export function LockedState({ feature }: { feature: keyof typeof FEATURE_SUBJECT
   const reader = useReader(client.store);
   const check = useAction(client.checkBilling, 'Couldn’t reach the store. Try again later.');
   const { status } = reader.getValue(ENTITLEMENT);
+  const illustration = <BadgedPlate width={184} foods={PLATE_FOODS} icon={LockKeyhole} />;
 
   if (status === 'trial' || status === 'active') {
     return (
       <EmptyState
-        icon={LockKeyhole}
+        illustration={illustration}
         title="Couldn’t check your subscription"
         message="Your plates are safe on this phone. Connect to the internet to see them again."
       >
@@ -42,7 +46,7 @@ export function LockedState({ feature }: { feature: keyof typeof FEATURE_SUBJECT
   }
   return (
     <EmptyState
-      icon={LockKeyhole}
+      illustration={illustration}
       title={`${FEATURE_SUBJECTS[feature]} with a subscription`}
       message={describeStoredPlates(countPlates(reader))}
     >

@@ -1,7 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ComponentProps, ReactElement } from 'react';
 import { Notice } from '../../ui/Notice';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { BillingOutcome } from './purchase';
 
 const NOTICES: Partial<Record<BillingOutcome, ComponentProps<typeof Notice>>> = {
@@ -28,6 +27,5 @@ const NOTICES: Partial<Record<BillingOutcome, ComponentProps<typeof Notice>>> = 
 
 export function OutcomeNotice({ outcome }: { outcome: BillingOutcome }): ReactElement | null {
   const notice = NOTICES[outcome];
-  useAnnouncement(notice?.title);
-  return notice ? <Notice {...notice} /> : null;
+  return notice ? <Notice {...notice} isAnnounced /> : null;
 }

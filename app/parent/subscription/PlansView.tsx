@@ -67,6 +67,7 @@ export function PlansView({ onClose }: { onClose(): void }): ReactElement {
       {request.status === 'failed' && (
         <Notice
           icon={CloudOff}
+          isAnnounced
           title="Plans aren’t available right now"
           message={`Couldn’t reach ${storeName}. Check your connection.`}
         >

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DividedPlate } from '../ui/DividedPlate';
-import { Icon, type IconComponent } from '../ui/Icon';
-import { RADII, useTheme } from '../ui/theme';
+import { DividedPlate } from './DividedPlate';
+import { Icon, type IconComponent } from './Icon';
+import { RADII, useTheme } from './theme';
 
 interface Props extends ComponentProps<typeof DividedPlate> {
   icon?: IconComponent;
