@@ -31,11 +31,22 @@ import {
 /** Holds the id of the family that may use purchases made for another, such as a deleted one. */
 const RESTORED_FAMILY_KEY = 'billing-restored-family';
 const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
+/** For a plan that is already owned, StoreKit repeats a transaction that it has delivered. */
+const INCLUDE_REPEATED_TRANSACTIONS = { dedupeTransactionIOS: false };
 
 type Dependencies = Pick<Services, 'clock' | 'links' | 'logger' | 'secureStorage'>;
 
 /** Connects to the store on first use, so a child's tablet never does. */
 export function createBilling({ clock, links, logger, secureStorage }: Dependencies): Billing {
+  let isFirstConnection = true;
+
+  /** Called before each request, because Google Play can close the connection at any time. */
+  async function connectToStore(): Promise<void> {
+    if (isFirstConnection) disableEventReplay();
+    isFirstConnection = false;
+    if (!(await initConnection())) throw new Error('initConnection returned false');
+  }
+
   async function getSubscription(familyId: string): Promise<Subscription> {
     await connectToStore();
     const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
@@ -49,14 +60,14 @@ export function createBilling({ clock, links, logger, secureStorage }: Dependenc
       clock.now(),
     );
     // Offline, a store lists purchases from a cache that can lack a renewal. This call then rejects.
-    if (!isCurrentSubscription(subscription)) await getOffers();
+    if (!isCurrentSubscription(subscription)) await fetchOffers();
     return subscription;
   }
 
   return {
-    getOffers,
+    getOffers: () => connectToStore().then(fetchOffers),
     getSubscription,
-    purchasePlan,
+    purchasePlan: (familyId, plan) => connectToStore().then(() => purchasePlan(familyId, plan)),
     async restorePurchases(familyId) {
       await connectToStore();
       await restorePurchases();
@@ -72,13 +83,16 @@ export function createBilling({ clock, links, logger, secureStorage }: Dependenc
   };
 }
 
-/** Called before each request, because Google Play can close the connection at any time. */
-async function connectToStore(): Promise<void> {
-  if (!(await initConnection())) throw new Error('initConnection returned false');
+/**
+ * The library buffers events that have no listener, such as the error of an offline price query,
+ * and replays them to the next listener. A purchase would take one of them for its own outcome.
+ */
+function disableEventReplay(): void {
+  purchaseUpdatedListener(() => {}, INCLUDE_REPEATED_TRANSACTIONS);
+  purchaseErrorListener(() => {});
 }
 
-async function getOffers(): Promise<StoreOffer[]> {
-  await connectToStore();
+async function fetchOffers(): Promise<StoreOffer[]> {
   const skus = Object.values(PRODUCT_IDS);
   const products = ((await fetchProducts({ skus, type: 'subs' })) ?? []) as ProductSubscription[];
   const groupId = products.find((product) => product.platform === 'ios')?.subscriptionGroupIdIOS;
@@ -99,15 +113,14 @@ async function finishPurchases(purchases: Purchase[]): Promise<void> {
 
 /** requestPurchase only opens the store's payment sheet. Its outcome arrives as an event. */
 async function purchasePlan(familyId: string, plan: Plan): Promise<PurchaseResult> {
-  const offer = (await getOffers()).find((candidate) => candidate.plan === plan);
+  const offer = (await fetchOffers()).find((candidate) => candidate.plan === plan);
   if (!offer) throw new Error(`The store has no offer for plan ${plan}`);
   const listeners: EventSubscription[] = [];
   return new Promise<PurchaseResult>((resolve, reject) => {
     listeners.push(
       purchaseUpdatedListener(
         (purchase) => resolve(mapPurchaseUpdate(purchase)),
-        // For a plan that is already owned, StoreKit repeats a transaction that it has delivered.
-        { dedupeTransactionIOS: false },
+        INCLUDE_REPEATED_TRANSACTIONS,
       ),
       purchaseErrorListener(({ code, message }) => {
         const result = mapPurchaseError(code);
