@@ -10,6 +10,7 @@ import { STORAGE_FAILURE_MESSAGE } from '../backup/backupText';
 import { FileTaskButton } from '../backup/FileTaskButton';
 import { useFileTask } from '../backup/useFileTask';
 import type { Insights } from '../insights/computeInsights';
+import { useIsKeyboardOpen } from '../onboarding/useIsKeyboardOpen';
 import { useParentClient } from '../ParentClientContext';
 import { shareSnapshot } from './shareSnapshot';
 import { MAX_QUESTIONS_LENGTH } from './snapshotQuestions';
@@ -26,6 +27,8 @@ interface Props {
 export function SnapshotForm({ header, insights }: Props): ReactElement {
   const client = useParentClient();
   const questions = useQuestions();
+  // iOS does not scroll a multiline field above the keyboard, so the summary above it is hidden.
+  const isKeyboardOpen = useIsKeyboardOpen();
   // Notes are private, so the parent turns them on for each Snapshot.
   const [includesNotes, setIncludesNotes] = useState(false);
   const noteCount = insights.notes.length;
@@ -49,7 +52,7 @@ export function SnapshotForm({ header, insights }: Props): ReactElement {
   );
   return (
     <Screen header={header} footer={footer}>
-      <SnapshotSummary insights={insights} />
+      {!isKeyboardOpen && <SnapshotSummary insights={insights} />}
       <TextField
         label="Your questions (optional)"
         placeholder="What would you like to ask? It goes at the top of page 1."

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { renderJournalTab } from '../../../test/journal';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -39,6 +40,15 @@ test('the questions survive a restart', async () => {
   await pressButton('Create Snapshot');
 
   expect(await screen.findByDisplayValue('Should we keep offering yogurt?')).toBeOnTheScreen();
+});
+
+test('the summary is hidden while the keyboard is open', async () => {
+  await renderSnapshotScreen();
+  const summaryHeading = screen.getByRole('heading', { name: /food choices$/ });
+
+  await act(() => DeviceEventEmitter.emit('keyboardWillShow', {}));
+
+  expect(summaryHeading).not.toBeOnTheScreen();
 });
 
 test('questions over 500 characters get an error and cannot be shared', async () => {
