@@ -1,5 +1,6 @@
+import { syncClients } from '../../../dev/demo/setUpFamily';
 import { DINNER, readPlates } from '../../../test/meals';
-import { createTestFamily } from '../../../test/testFamily';
+import { addParentPhone, createTestFamily } from '../../../test/testFamily';
 import { getUnpreparedFoods } from '../home/homeView';
 import { loadInsights } from '../insights/loadInsights';
 import { startLocalAttempt } from '../localSelection/localSelection';
@@ -34,6 +35,19 @@ test('a plate whose only chosen food ran out is not a plate with nothing chosen'
     plateCount: 1,
     emptyPlateCount: 0,
   });
+});
+
+test('a second phone learns that a food ran out from the unanswered attempt', async () => {
+  const family = await createAnsweredMeal(['toast']);
+  await markFoodUnavailable(family.parent, family.menu, 'toast');
+  await syncClients(family);
+
+  const { parent: secondParent } = await addParentPhone(family);
+  await secondParent.syncNow();
+
+  expect(await readPlates(secondParent)).toMatchObject([
+    { menu: { attemptNumber: 1, unavailableFoodIds: ['toast'] } },
+  ]);
 });
 
 test('a food that ran out is not left to prepare after a local attempt starts', async () => {

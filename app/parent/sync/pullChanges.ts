@@ -6,7 +6,8 @@ import { TRANSFER_TIMEOUT_MS } from '../../sync/httpClient';
 import type { DeviceResources } from '../../sync/syncEngine';
 import { loadJournalMonths } from '../journal/journalTables';
 import { recordChoice } from '../journal/recordChoice';
-import { pruneSentMenus, storeSentMenu } from '../menus/sentMenus';
+import { recordUnavailableFoods } from '../journal/recordUnavailableFoods';
+import { pruneSentMenus, SENT_MENUS, storeSentMenu } from '../menus/sentMenus';
 import { DEVICES, FAMILY } from '../settings/family';
 import { getQueuedEntries, PARENT_OUTBOX } from './parentOutbox';
 
@@ -45,6 +46,10 @@ function applySentMenu(transaction: Transaction, sentMenu: SentMenu, now: number
       { menu, choice, origin: status === 'cancelled' ? 'tabletLate' : 'tablet' },
       now,
     );
+  }
+  // An answer can arrive before or after the later attempt in which a food ran out.
+  for (const attempt of transaction.getRecords(SENT_MENUS)) {
+    if (attempt.menu.mealId === menu.mealId) recordUnavailableFoods(transaction, attempt.menu);
   }
   // The server has this menu, so its Send arrived even if the response was lost.
   const [queuedSend] = getQueuedEntries(transaction, 'sendMenu');
