@@ -23,9 +23,9 @@ function createAlert(sentMenuId: string): object {
   };
 }
 
-/** APNs requires priority 5 here, and Android demotes an app whose high-priority pushes show nothing. */
+/** APNs requires priority 5 here. Android starts the background handler only at high priority. */
 const SILENT_DELIVERY = {
-  android: { priority: 'NORMAL' },
+  android: { priority: 'HIGH' },
   apns: {
     headers: { 'apns-push-type': 'background', 'apns-priority': '5' },
     payload: { aps: { 'content-available': 1 } },
