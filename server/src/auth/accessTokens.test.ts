@@ -35,6 +35,15 @@ test('an access token expires after 15 minutes', async () => {
   expect((await requestSync(parent.accessToken)).error?.code).toBe('token_invalid');
 });
 
+test('an access token that has been used also expires after 15 minutes', async () => {
+  const { parent } = await createFamily(server);
+  await parent.sync();
+
+  server.clock.advance(15 * 60_000);
+
+  expect((await requestSync(parent.accessToken)).error?.code).toBe('token_invalid');
+});
+
 test.each(['parent', 'child'])('a %s can refresh again after a lost response', async (role) => {
   const device = (await createPairedFamily(server))[role];
   server.clock.advance(400 * 24 * 60 * 60_000);

@@ -1,11 +1,13 @@
 import type { Role } from '@child-meal-menu/contracts/device';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { subtle } from 'node:crypto';
+import { LruMap } from 'toad-cache';
 import type { Clock } from '../Dependencies';
 import { ApiError } from '../http/ApiError';
 
 const TOKEN_LIFETIME_MS = 15 * 60_000;
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKEN_COUNT = 20_000;
 
 export interface DeviceIdentity {
   id: string;
@@ -15,6 +17,8 @@ export interface DeviceIdentity {
 }
 
 type Claims = { device_id: string; role: Role; family_id: string | null };
+/** exp is in seconds since the Unix epoch. */
+type VerifiedClaims = Claims & { exp: number };
 
 export interface AccessTokens {
   issueToken(device: DeviceIdentity): Promise<string>;
@@ -32,6 +36,9 @@ export async function createAccessTokens(secret: string, clock: Clock): Promise<
     ['sign', 'verify'],
   );
 
+  // A device sends one token for its whole lifetime, and checking a signature is slow.
+  const claimsByVerifiedToken = new LruMap<VerifiedClaims>(MAX_CACHED_TOKEN_COUNT);
+
   function issueToken(device: DeviceIdentity): Promise<string> {
     const claims: Claims = { device_id: device.id, role: device.role, family_id: device.familyId };
     return new SignJWT(claims)
@@ -42,9 +49,15 @@ export async function createAccessTokens(secret: string, clock: Clock): Promise<
   }
 
   async function verifyToken(token: string): Promise<Claims> {
+    const cachedClaims = claimsByVerifiedToken.get(token);
+    if (cachedClaims && clock.now() < cachedClaims.exp * 1000) {
+      return cachedClaims;
+    }
     try {
       const options = { algorithms: [ALGORITHM], currentDate: new Date(clock.now()) };
-      return (await jwtVerify<Claims>(token, key, options)).payload;
+      const { payload } = await jwtVerify<VerifiedClaims>(token, key, options);
+      claimsByVerifiedToken.set(token, payload);
+      return payload;
     } catch (error) {
       throw error instanceof errors.JOSEError
         ? new ApiError('token_invalid', `The access token is missing or invalid: ${error.code}`)
