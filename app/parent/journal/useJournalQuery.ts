@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useRecords } from '../../storage/hooks';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useParentClient } from '../ParentClientContext';
-import { JOURNAL_MONTHS } from './journalTables';
+import { JOURNAL_MONTHS, type JournalMonth } from './journalTables';
 
 type LoadResult<Result> = (signal: AbortSignal) => Promise<Result>;
 
@@ -15,18 +14,16 @@ interface JournalQuery<Result> {
 
 /**
  * Calls loadResult, which must be memoized, and again after each change to the journal. A screen
- * that is not focused waits until it is.
+ * that is not focused sees the change when it is focused again.
  */
 export function useJournalQuery<Result>(loadResult: LoadResult<Result>): JournalQuery<Result> {
-  const { store, services } = useParentClient();
-  const months = useRecords(store, JOURNAL_MONTHS);
-  const isFocused = useIsFocused();
+  const { services } = useParentClient();
+  const months = useMonthsWhileFocused();
   const [result, setResult] = useState<Result>();
   const [hasFailed, setHasFailed] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    if (!isFocused) return undefined;
     const controller = new AbortController();
     loadResult(controller.signal).then(
       (loadedResult) => {
@@ -41,11 +38,25 @@ export function useJournalQuery<Result>(loadResult: LoadResult<Result>): Journal
       },
     );
     return () => controller.abort();
-  }, [loadResult, months, isFocused, retryCount, services]);
+  }, [loadResult, months, retryCount, services]);
 
   return {
     result,
     hasFailed,
     retry: () => setRetryCount((count) => count + 1),
   };
+}
+
+/** Returns the journal's months as they were when the screen was last focused. */
+function useMonthsWhileFocused(): readonly JournalMonth[] {
+  const { store } = useParentClient();
+  const [months, setMonths] = useState(() => store.getRecords(JOURNAL_MONTHS));
+  useFocusEffect(
+    useCallback(() => {
+      const updateMonths = (): void => setMonths(store.getRecords(JOURNAL_MONTHS));
+      updateMonths();
+      return store.addListener(updateMonths);
+    }, [store]),
+  );
+  return months;
 }
