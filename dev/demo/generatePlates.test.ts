@@ -1,7 +1,7 @@
 import { findSelectionError } from '@child-meal-menu/contracts/choice';
 import * as v from 'valibot';
-import { computeInsights } from '../../app/parent/insights/computeInsights';
 import { PlateSchema } from '../../app/parent/journal/plate';
+import { computeInsights } from '../../test/insights';
 import { DEMO_FAMILY } from './demoFamily';
 import { generatePlates } from './generatePlates';
 import { listKitchenFoods } from './seedKitchen';

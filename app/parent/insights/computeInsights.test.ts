@@ -1,6 +1,6 @@
 import { buildPlate } from '../../../dev/demo/buildPlate';
 import { buildFood } from '../../../test/builders';
-import { computeInsights } from './computeInsights';
+import { computeInsights } from '../../../test/insights';
 
 const RANGE = { startDate: '2027-01-06', endDate: '2027-01-12' };
 const DEFAULT_SETUP = {

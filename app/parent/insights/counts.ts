@@ -9,6 +9,13 @@ export interface Meal {
   isEmpty: boolean;
 }
 
+/** Computes a figure one month at a time, so that a long range is never in memory as a whole. */
+export interface Aggregator<Result> {
+  /** Meals must be added oldest first. */
+  addMeal(meal: Meal): void;
+  getResult(): Result;
+}
+
 /** Both are numbers of plates. */
 export interface Counts {
   offeredCount: number;

@@ -1,5 +1,5 @@
 import { buildPlate } from '../../../dev/demo/buildPlate';
-import { computeInsights } from './computeInsights';
+import { computeInsights } from '../../../test/insights';
 
 /** Its 90 days of lookback begin on 2026-10-08. */
 const RANGE = { startDate: '2027-01-06', endDate: '2027-01-12' };

@@ -1,5 +1,5 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import { compareFoodNames, type Meal } from './counts';
+import { compareFoodNames, type Aggregator, type Meal } from './counts';
 
 /** Both lists of changes look this many days before the range. */
 export const LOOKBACK_DAY_COUNT = 90;
@@ -27,32 +27,18 @@ interface FoodHistory {
   offerCountSinceChosen: number;
 }
 
-/** meals are those of the range that begins on startDate and of its lookback, oldest first. */
-export function findFoodChanges(meals: Meal[], startDate: string): FoodChanges {
-  const changes: FoodChanges = { newlyChosen: [], notChosenLately: [] };
-  for (const history of collectFoodHistories(meals)) {
-    const { food, firstOfferedDate, firstChosenDate, lastChosenDate } = history;
-    if (firstOfferedDate < startDate && firstChosenDate && firstChosenDate >= startDate) {
-      changes.newlyChosen.push({ food, date: firstChosenDate });
-    }
-    if (lastChosenDate && history.offerCountSinceChosen >= RECENT_OFFER_COUNT) {
-      changes.notChosenLately.push({ food, date: lastChosenDate });
-    }
-  }
-  return changes;
-}
-
-function collectFoodHistories(meals: Meal[]): FoodHistory[] {
+/** Takes the meals of the range that begins on startDate, and of its lookback. */
+export function createFoodChangeAggregator(startDate: string): Aggregator<FoodChanges> {
   const historiesById = new Map<string, FoodHistory>();
-  for (const { plate, offers, isEmpty } of meals) {
+
+  function addMeal({ plate, offers, isEmpty }: Meal): void {
     const { mealDate } = plate.menu;
     for (const { food, isChosen } of offers) {
-      const history = historiesById.get(food.id) ?? {
-        food,
-        firstOfferedDate: mealDate,
-        offerCountSinceChosen: 0,
-      };
-      historiesById.set(food.id, history);
+      let history = historiesById.get(food.id);
+      if (!history) {
+        history = { food, firstOfferedDate: mealDate, offerCountSinceChosen: 0 };
+        historiesById.set(food.id, history);
+      }
       history.food = food;
       if (isChosen) {
         history.firstChosenDate ??= mealDate;
@@ -63,7 +49,21 @@ function collectFoodHistories(meals: Meal[]): FoodHistory[] {
       }
     }
   }
-  return [...historiesById.values()].sort((history, other) =>
-    compareFoodNames(history.food, other.food),
-  );
+
+  return { addMeal, getResult: () => findFoodChanges([...historiesById.values()], startDate) };
+}
+
+function findFoodChanges(histories: FoodHistory[], startDate: string): FoodChanges {
+  const changes: FoodChanges = { newlyChosen: [], notChosenLately: [] };
+  histories.sort((history, other) => compareFoodNames(history.food, other.food));
+  for (const history of histories) {
+    const { food, firstOfferedDate, firstChosenDate, lastChosenDate } = history;
+    if (firstOfferedDate < startDate && firstChosenDate && firstChosenDate >= startDate) {
+      changes.newlyChosen.push({ food, date: firstChosenDate });
+    }
+    if (lastChosenDate && history.offerCountSinceChosen >= RECENT_OFFER_COUNT) {
+      changes.notChosenLately.push({ food, date: lastChosenDate });
+    }
+  }
+  return changes;
 }

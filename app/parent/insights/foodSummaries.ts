@@ -1,5 +1,11 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import { compareFoodCounts, countOffer, type FoodCounts, type Meal } from './counts';
+import {
+  compareFoodCounts,
+  countOffer,
+  type Aggregator,
+  type FoodCounts,
+  type Meal,
+} from './counts';
 
 export interface FoodSummary extends FoodCounts {
   /** Plates on which the food was chosen and has a consumption status. */
@@ -10,13 +16,17 @@ export interface FoodSummary extends FoodCounts {
   lastChosenDate: string | null;
 }
 
-/** Returns every offered food, most chosen first. meals must be oldest first. */
-export function summarizeFoods(meals: Meal[]): FoodSummary[] {
+/** The result lists every offered food, most chosen first. */
+export function createFoodSummaryAggregator(): Aggregator<FoodSummary[]> {
   const summariesById = new Map<string, FoodSummary>();
-  for (const { plate, offers } of meals) {
+
+  function addMeal({ plate, offers }: Meal): void {
     for (const { food, isChosen } of offers) {
-      const summary = summariesById.get(food.id) ?? createSummary(food);
-      summariesById.set(food.id, summary);
+      let summary = summariesById.get(food.id);
+      if (!summary) {
+        summary = createSummary(food);
+        summariesById.set(food.id, summary);
+      }
       summary.food = food;
       countOffer(summary, isChosen);
       if (!isChosen) continue;
@@ -27,7 +37,8 @@ export function summarizeFoods(meals: Meal[]): FoodSummary[] {
       if (status === 'all' || status === 'some') summary.eatenCount += 1;
     }
   }
-  return [...summariesById.values()].sort(compareFoodCounts);
+
+  return { addMeal, getResult: () => [...summariesById.values()].sort(compareFoodCounts) };
 }
 
 function createSummary(food: Food): FoodSummary {

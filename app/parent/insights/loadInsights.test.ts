@@ -1,5 +1,6 @@
 import { getLibraryFood } from '@child-meal-menu/catalog/library';
 import { buildPlate } from '../../../dev/demo/buildPlate';
+import { storePlates } from '../../../dev/demo/seedJournal';
 import { openJournal } from '../../../test/journal';
 import { createTestFamily } from '../../../test/testFamily';
 import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
@@ -27,6 +28,17 @@ test('only the months of the range and of its 90 days before are read', async ()
     'plates-2026-10',
     'plates-2027-01',
   ]);
+});
+
+test('months are counted oldest first, whatever order they were stored in', async () => {
+  const store = await openJournal([
+    buildPlate({ mealDate: '2027-01-06', chosenFoodIds: ['toast'] }),
+  ]);
+  await storePlates(store, [buildPlate({ mealDate: '2026-12-30', chosenFoodIds: ['toast'] })]);
+
+  const insights = await loadInsights(store, { startDate: '2026-12-01', endDate: '2027-01-12' });
+
+  expect(insights.foods).toMatchObject([{ chosenCount: 2, lastChosenDate: '2027-01-06' }]);
 });
 
 test('retagging a food leaves past rates unchanged', async () => {

@@ -2,14 +2,17 @@ import type { Store } from '../../storage/store';
 import { getMonth } from '../../time/calendarDate';
 import type { DateRange } from '../../time/dateRange';
 import { getPlateTable, JOURNAL_MONTHS } from '../journal/journalTables';
-import { addLookback, computeInsights, type Insights } from './computeInsights';
+import { addLookback, createInsightsAggregator, type Insights } from './computeInsights';
 
-/** Reads only the months of range and its lookback, and keeps none of them in memory. */
+/** Reads the months of range and its lookback one at a time, so that taps are handled in between. */
 export async function loadInsights(store: Store, range: DateRange): Promise<Insights> {
   const { startDate, endDate } = addLookback(range);
   const months = store
     .getRecords(JOURNAL_MONTHS)
-    .filter((month) => month.id >= getMonth(startDate) && month.id <= getMonth(endDate));
-  const plateLists = await Promise.all(months.map(({ id }) => store.scanTable(getPlateTable(id))));
-  return computeInsights(plateLists.flat(), range);
+    .map((month) => month.id)
+    .filter((month) => month >= getMonth(startDate) && month <= getMonth(endDate))
+    .sort();
+  const aggregator = createInsightsAggregator(range);
+  for (const month of months) aggregator.addPlates(await store.scanTable(getPlateTable(month)));
+  return aggregator.getResult();
 }

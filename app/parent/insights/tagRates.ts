@@ -1,7 +1,15 @@
 import { splitIntoWeeks, type DateRange } from '../../time/dateRange';
 import { getFoodTags, TAG_GROUPS, type Tag, type TagGroup } from '../foods/tagGroups';
 import type { Offer } from '../journal/offers';
-import { compareFoodCounts, countOffer, type Counts, type FoodCounts, type Meal } from './counts';
+import type { Plate } from '../journal/plate';
+import {
+  compareFoodCounts,
+  countOffer,
+  type Aggregator,
+  type Counts,
+  type FoodCounts,
+  type Meal,
+} from './counts';
 
 /** A rate is shown from this many plates that offered the tag. */
 export const MIN_RATE_PLATE_COUNT = 3;
@@ -27,12 +35,47 @@ interface TagTally extends Counts {
   countsByFoodId: Map<string, FoodCounts>;
   /** A week that did not offer the tag has no entry. */
   countsByWeekIndex: Record<number, Counts>;
+  lastOfferedPlate?: Plate;
+  lastChosenPlate?: Plate;
 }
 
-/** Returns each group's rates, highest first. meals must be in range, oldest first. */
-export function computeTagRates(meals: Meal[], range: DateRange): TagRates {
+/** Takes the meals of range. The result lists each group's rates, highest first. */
+export function createTagRateAggregator(range: DateRange): Aggregator<TagRates> {
   const weeks = splitIntoWeeks(range);
-  const tallies = tallyTags(meals, weeks);
+  const tallies = createTallies();
+  let weekIndex = 0;
+
+  function addMeal({ plate, offers }: Meal): void {
+    const { mealDate } = plate.menu;
+    while (mealDate > (weeks[weekIndex]?.endDate ?? mealDate)) weekIndex += 1;
+
+    for (const offer of offers) {
+      for (const tag of getFoodTags(offer.food)) {
+        countPlateOnce(tallies[tag], plate, offer.isChosen);
+        countFoodOffer(tallies[tag].countsByFoodId, offer);
+      }
+    }
+  }
+
+  /** Several foods of one plate can have the same tag. */
+  function countPlateOnce(tally: TagTally, plate: Plate, isChosen: boolean): void {
+    const weekCounts = (tally.countsByWeekIndex[weekIndex] ??= createCounts());
+    if (tally.lastOfferedPlate !== plate) {
+      tally.lastOfferedPlate = plate;
+      tally.offeredCount += 1;
+      weekCounts.offeredCount += 1;
+    }
+    if (isChosen && tally.lastChosenPlate !== plate) {
+      tally.lastChosenPlate = plate;
+      tally.chosenCount += 1;
+      weekCounts.chosenCount += 1;
+    }
+  }
+
+  return { addMeal, getResult: () => createTagRates(tallies, weeks) };
+}
+
+function createTagRates(tallies: Record<Tag, TagTally>, weeks: DateRange[]): TagRates {
   const rates: TagRates = { textures: [], flavors: [], temperature: [], color: [] };
   for (const group of TAG_GROUPS) {
     rates[group.id] = group.tags
@@ -43,31 +86,6 @@ export function computeTagRates(meals: Meal[], range: DateRange): TagRates {
       );
   }
   return rates;
-}
-
-function tallyTags(meals: Meal[], weeks: DateRange[]): Record<Tag, TagTally> {
-  const tallies = createTallies();
-  let weekIndex = 0;
-  for (const { plate, offers } of meals) {
-    const { mealDate } = plate.menu;
-    while (mealDate > (weeks[weekIndex]?.endDate ?? mealDate)) weekIndex += 1;
-
-    const offeredTags = new Set<Tag>();
-    const chosenTags = new Set<Tag>();
-    for (const offer of offers) {
-      for (const tag of getFoodTags(offer.food)) {
-        offeredTags.add(tag);
-        if (offer.isChosen) chosenTags.add(tag);
-        countFoodOffer(tallies[tag].countsByFoodId, offer);
-      }
-    }
-    for (const tag of offeredTags) {
-      const isChosen = chosenTags.has(tag);
-      countOffer(tallies[tag], isChosen);
-      countOffer((tallies[tag].countsByWeekIndex[weekIndex] ??= createCounts()), isChosen);
-    }
-  }
-  return tallies;
 }
 
 function countFoodOffer(countsByFoodId: Map<string, FoodCounts>, { food, isChosen }: Offer): void {

@@ -1,0 +1,9 @@
+import { createInsightsAggregator, type Insights } from '../app/parent/insights/computeInsights';
+import type { Plate } from '../app/parent/journal/plate';
+import type { DateRange } from '../app/time/dateRange';
+
+export function computeInsights(plates: readonly Plate[], range: DateRange): Insights {
+  const aggregator = createInsightsAggregator(range);
+  aggregator.addPlates(plates);
+  return aggregator.getResult();
+}
