@@ -2,6 +2,7 @@ import { useState, type ComponentRef, type ReactElement, type ReactNode, type Re
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { FONTS, RADII, SPACING, useTheme } from './theme';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -23,12 +24,13 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = hasError ? colors.destructive : validBorderColor;
   return (
     <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>
-      {icon && <Icon icon={icon} size={20} color="textSecondary" />}
+      {icon && !isLargeText && <Icon icon={icon} size={20} color="textSecondary" />}
       <TextInput
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   body: { flex: 1 },
-  message: { fontSize: 15, lineHeight: 20 },
+  message: { fontSize: 14, lineHeight: 20 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,6 +7,7 @@ import { useContentWidth } from './useContentWidth';
 
 const MIN_FONT_SIZE = 22;
 const MAX_FONT_SIZE = 30;
+const MAX_OVERLINE_FONT_SCALE = 1.35;
 
 interface Props {
   title: string;
@@ -24,7 +25,11 @@ export function TabHeader({ title, overline, trailing }: Props): ReactElement {
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline ? (
-          <Text variant="tileLabel" color="textSecondary" maxFontSizeMultiplier={1.35}>
+          <Text
+            variant="tileLabel"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_OVERLINE_FONT_SCALE}
+          >
             {overline}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecords } from '../../storage/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -12,17 +12,19 @@ import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
 import { useFamily } from '../settings/useFamily';
 
-const PLATE_WIDTH = 168;
+/** Relative to the window's height, so that a small phone still shows what is below the card. */
+const PLATE_WIDTH_RATIO = 0.2;
 
 export function IdleCard(): ReactElement {
   const navigation = useParentNavigation();
+  const { height } = useWindowDimensions();
   const { childNickname } = useFamily();
   const foods = useRecords(useParentClient().store, KITCHEN_ITEMS).map((item) => item.food);
   const hasFoods = foods.length > 0;
   return (
     <Card>
       <View style={styles.introduction}>
-        <DividedPlate width={PLATE_WIDTH} foods={foods} />
+        <DividedPlate width={height * PLATE_WIDTH_RATIO} foods={foods} />
         <Text color="textSecondary" align="center">
           {hasFoods
             ? `Put a few foods on a menu, and ${childNickname} chooses from their pictures.`

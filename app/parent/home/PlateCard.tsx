@@ -45,7 +45,7 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
         <ListRow
           icon={Hand}
           title={describeMissingChoice(plate)}
-          subtitle="You can offer the menu again later."
+          subtitle="You can offer the menu again."
         />
       )}
       {kind === 'late' ? (

@@ -75,7 +75,7 @@ test('a menu for tomorrow is still sent for tomorrow after Save menu', async () 
 test('a raised pick limit reaches the tablet', async () => {
   const family = await openSavedMenu();
 
-  await pressButton('Increase picks in Main');
+  await pressButton('Increase choices in Main');
 
   expect((await sendToTablet(family)).sections).toMatchObject([{ pickLimit: 2 }, { pickLimit: 1 }]);
 });

@@ -26,12 +26,13 @@ export function MenuFooter({ isSaved, onSave, onSend }: Props): ReactElement {
     useContentWidth() >= MIN_CONTENT_WIDTH &&
     !isLargeText &&
     countCodePoints(childNickname) <= MAX_NICKNAME_LENGTH;
-  const saveLabel = isLargeText ? 'Save' : 'Save menu';
+  const saveLabel = isSaved ? 'Saved' : 'Save menu';
   const sendLabel = `Send to ${childNickname}`;
   return (
     <ButtonRow>
       <Button
-        label={isSaved ? 'Saved' : saveLabel}
+        label={isLargeText && !isSaved ? 'Save' : saveLabel}
+        aria-label={saveLabel}
         icon={isSaved ? BookmarkCheck : Bookmark}
         variant="secondary"
         isDisabled={isSaved}

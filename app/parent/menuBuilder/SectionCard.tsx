@@ -36,7 +36,7 @@ export function SectionCard({ onAddFoods, ...sectionProps }: Props): ReactElemen
             Can choose
           </Text>
           <Stepper
-            label={`picks in ${section.name}`}
+            label={`choices in ${section.name}`}
             value={section.pickLimit}
             minValue={1}
             maxValue={MAX_PICK_LIMIT}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReader } from '../../storage/hooks';
 import { Card } from '../../ui/Card';
 import { FoodStack } from '../../ui/FoodStack';
+import { estimateTextWidth } from '../../ui/textWidth';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useContentWidth } from '../../ui/useContentWidth';
@@ -13,9 +14,11 @@ import { MenuSummary, type MenuSummaryProps } from './MenuSummary';
 
 /** In less width than this, at the default text size, a title beside the pictures would break. */
 const MIN_COLLAPSED_WIDTH = 300;
+/** Two lines beside the pictures. */
+const MAX_COLLAPSED_TITLE_EM = 13;
 
 interface Props extends MenuSummaryProps {
-  /** Shows a line of large pictures below the title, as a narrow screen or large text always does. */
+  /** Shows a line of large pictures below the title, as any row does when its title needs the width. */
   isExpanded?: boolean;
   onPress(): void;
   /** The IconButton at the end of the row. */
@@ -31,8 +34,9 @@ export function MenuRow({
   const reader = useReader(useParentClient().store);
   const foods = getKitchenItems(reader, summaryProps.content.sections).map((item) => item.food);
   const isNarrow = useContentWidth() < MIN_COLLAPSED_WIDTH * useWindowDimensions().fontScale;
+  const hasLongTitle = estimateTextWidth(summaryProps.content.title) > MAX_COLLAPSED_TITLE_EM;
 
-  if (isExpanded || isNarrow) {
+  if (isExpanded || isNarrow || hasLongTitle) {
     return (
       <View>
         <Card onPress={onPress} style={styles.expandedCard}>

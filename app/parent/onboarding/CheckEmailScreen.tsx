@@ -80,7 +80,7 @@ export function CheckEmailScreen({ installation, email, link }: Props): ReactEle
       />
       <TextField
         label="Sign-in code"
-        placeholder={`${SIGN_IN_CODE_LENGTH} letters and numbers`}
+        placeholder={`${SIGN_IN_CODE_LENGTH} characters`}
         value={codeText}
         error={error}
         isProminent={codeText !== ''}

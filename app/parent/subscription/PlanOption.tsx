@@ -5,6 +5,7 @@ import { CheckMark } from '../../ui/CheckMark';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { PLAN_LABELS } from './subscriptionText';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 
 export function PlanOption({ offer, isSelected, isDisabled, onSelect }: Props): ReactElement {
   const { colors, shadow } = useTheme();
+  const isLargeText = useIsLargeText();
   const { name, frequency } = PLAN_LABELS[offer.plan];
   const borderColor = isSelected ? colors.accent : colors.surface;
   return (
@@ -28,7 +30,7 @@ export function PlanOption({ offer, isSelected, isDisabled, onSelect }: Props): 
     >
       <CheckMark isChecked={isSelected} />
       <View style={styles.details}>
-        <View style={styles.names}>
+        <View style={[styles.names, isLargeText && styles.fullWidth]}>
           <Text variant="rowTitle">{name}</Text>
           <Text variant="caption" color="textSecondary">
             {offer.trialDayCount === null
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
   },
   // With large text or a long price, the price wraps below the name.
   names: { flex: 1, minWidth: '60%' },
+  fullWidth: { minWidth: '100%' },
 });
