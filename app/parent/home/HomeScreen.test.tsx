@@ -81,6 +81,16 @@ test('the current menu is not repeated under Send again', async () => {
   expect(screen.queryByRole('button', { name: 'Send Dinner' })).not.toBeOnTheScreen();
 });
 
+test('a recent menu that is sent again for tomorrow is titled for that day', async () => {
+  const sentMenu = { ...DINNER, title: 'Tuesday dinner' };
+  const { child } = await renderHome({ ...ANSWERED_SETUP, sentMenu });
+  await pressButton(/^Tuesday dinner.*Recent/);
+
+  await pressButton('Send for tomorrow');
+
+  await waitFor(() => expect(getOpenMenuTitle(child)).toBe('Wednesday dinner'));
+});
+
 test('Send now delivers a stale Send', async () => {
   const { phone, parent, child, clock } = await createTestFamily({ savedMenus: [DINNER] });
   phone.services.network.setOffline(true);

@@ -11,10 +11,9 @@ import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
-import { getMealDate } from './composeMenu';
 import { createDraft } from './menuDraft';
 import type { MenuTemplate } from './menuTemplates';
-import { isSavedMenu, retitleForDate, type ListedMenu, type RecentMenu } from './recentMenus';
+import { isSavedMenu, type ListedMenu, type RecentMenu } from './recentMenus';
 import { deleteSavedMenu, duplicateSavedMenu, restoreSavedMenu, saveMenu } from './savedMenus';
 import type { MenuSender } from './useMenuSender';
 
@@ -48,14 +47,13 @@ export function MenuActionSheet({ menu, sender, onClose }: Props): ReactElement 
     showBanner({ message: `Saved as “${template.title}”` });
   });
 
-  function sendForTomorrow(listedMenu: ListedMenu): void {
-    const mealDate = getMealDate('tomorrow', client.services.clock.now());
-    sender.sendContent(retitleForDate(listedMenu, mealDate), 'tomorrow');
-  }
-
   function getActions(listedMenu: ListedMenu): SheetAction[] {
     const sendActions = [
-      { label: 'Send for tomorrow', icon: Sunrise, onPress: () => sendForTomorrow(listedMenu) },
+      {
+        label: 'Send for tomorrow',
+        icon: Sunrise,
+        onPress: () => sender.resendMenu(listedMenu, 'tomorrow'),
+      },
       {
         label: 'Choose on this phone',
         icon: Smartphone,

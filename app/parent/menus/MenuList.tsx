@@ -29,7 +29,7 @@ export function MenuList({ menus, sender, isExpanded }: Props): ReactElement {
             icon={Send}
             label={`Send ${menu.title}`}
             variant="secondary"
-            onPress={() => sender.sendContent(menu, 'today')}
+            onPress={() => sender.resendMenu(menu, 'today')}
           />
         </MenuRow>
       ))}

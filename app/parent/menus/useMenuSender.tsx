@@ -6,8 +6,9 @@ import { useBanner } from '../../ui/useBanner';
 import { startLocalSelection } from '../localSelection/localSelection';
 import { useParentClient } from '../ParentClientContext';
 import { useFamily } from '../settings/useFamily';
-import { composeMenu, type MealDay } from './composeMenu';
+import { composeMenu, getMealDate, type MealDay } from './composeMenu';
 import type { MenuContent } from './menuTemplates';
+import { retitleForDate, type ListedMenu } from './recentMenus';
 import { markFoodUnavailable, type ReopenResult } from './reopenMenu';
 import { confirmStaleSend, isAlreadySent, sendMenu, type SendResult } from './sendMenu';
 import { isChildChoosing } from './sentMenus';
@@ -25,6 +26,8 @@ type Send = () => Promise<SendResult | ReopenResult>;
 
 export interface MenuSender {
   sendContent(content: MenuContent, mealDay: MealDay, draftId?: string): void;
+  /** Send again: a saved or recent menu goes as a new meal. */
+  resendMenu(menu: ListedMenu, mealDay: MealDay): void;
   sendStaleMenu(): void;
   reopenMeal(menu: Menu, unavailableFoodIds: string[]): void;
   chooseOnPhone(content: MenuContent, mealDay: MealDay, draftId?: string): void;
@@ -68,6 +71,10 @@ export function useMenuSender(onSent: () => void): MenuSender {
     requestSend(() => sendMenu(client, content, mealDay, draftId), isReplacement);
   }
 
+  function resendMenu(menu: ListedMenu, mealDay: MealDay): void {
+    sendContent(retitleForDate(menu, getMealDate(mealDay, services.clock.now())), mealDay);
+  }
+
   function confirmReplacement(): void {
     setPending(null);
     if (pending) sendAction.run(pending.send);
@@ -75,6 +82,7 @@ export function useMenuSender(onSent: () => void): MenuSender {
 
   return {
     sendContent,
+    resendMenu,
     sendStaleMenu: () => requestSend(() => confirmStaleSend(client).then(() => 'queued')),
     reopenMeal: (menu, foodIds) => requestSend(() => markFoodUnavailable(client, menu, ...foodIds)),
     chooseOnPhone: localAction.run,
