@@ -133,12 +133,28 @@ test('Dismiss removes a late Choice', async () => {
   );
 });
 
-test('Ran out offers a new menu when no food would be left', async () => {
-  const sentMenu = { title: 'Snack', sections: [{ name: 'Main', foodIds: ['toast'] }] };
-  await renderHome({ ...ANSWERED_SETUP, sentMenu });
-  await pressButton('Ran out');
+describe('when the only food of a menu ran out', () => {
+  async function selectRanOutFood() {
+    const sentMenu = { title: 'Snack', sections: [{ name: 'Main', foodIds: ['toast'] }] };
+    await renderHome({ ...ANSWERED_SETUP, sentMenu });
+    await pressButton('Ran out');
+    await fireEvent.press(screen.getAllByRole('checkbox', { name: 'Toast' }).at(-1));
+  }
 
-  await fireEvent.press(screen.getAllByRole('checkbox', { name: 'Toast' }).at(-1));
+  test('Ran out says that nothing is left', async () => {
+    await selectRanOutFood();
 
-  expect(screen.getByText('That leaves nothing to choose on this menu.')).toBeOnTheScreen();
+    expect(screen.getByText('That leaves nothing to choose on this menu.')).toBeOnTheScreen();
+  });
+
+  test('New menu records that the food ran out', async () => {
+    await selectRanOutFood();
+
+    await fireEvent.press(screen.getAllByRole('button', { name: 'New menu' })[0]);
+    await screen.findByLabelText('Menu name');
+    await pressButton('Close');
+
+    expect(await screen.findByText('What was chosen ran out')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Choose again' })).not.toBeOnTheScreen();
+  });
 });

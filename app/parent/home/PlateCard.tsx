@@ -1,3 +1,4 @@
+import { getOfferedFoods } from '@child-meal-menu/contracts/menu';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
@@ -26,6 +27,7 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
   const { store, services } = useParentClient();
   const { menu, choice } = plate;
   const foods = getAvailableChosenFoods(plate);
+  const canReopen = kind !== 'late' && getOfferedFoods(menu).length > 0;
   const dismissAction = useAction(() =>
     store.write((transaction) => transaction.deleteRecord(HOME_ENTRIES, plate.id)),
   );
@@ -45,14 +47,13 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
         <ListRow
           icon={Hand}
           title={describeMissingChoice(plate)}
-          subtitle="You can offer the menu again."
+          subtitle={canReopen ? 'You can offer the menu again.' : undefined}
         />
       )}
-      {kind === 'late' ? (
+      {kind === 'late' && (
         <Button label="Dismiss" variant="secondary" isCompact onPress={dismissAction.run} />
-      ) : (
-        <PlateActions plate={plate} foods={foods} sender={sender} />
       )}
+      {canReopen && <PlateActions plate={plate} foods={foods} sender={sender} />}
     </MealCard>
   );
 }

@@ -6,7 +6,10 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/useAction';
+import { markFoodUnavailable } from '../menus/reopenMenu';
 import { useParentNavigation } from '../navigation/routes';
+import { useParentClient } from '../ParentClientContext';
 import { useFamily } from '../settings/useFamily';
 import { FoodCheckbox } from './FoodCheckbox';
 
@@ -26,10 +29,15 @@ export function RanOutSheet({
   onConfirm,
   onClose,
 }: Props): ReactElement {
+  const client = useParentClient();
   const navigation = useParentNavigation();
   const { childNickname } = useFamily();
   const [foodIds, setFoodIds] = useState<string[]>([]);
   const isMenuEmptied = getOfferedFoods(menu).every((food) => foodIds.includes(food.id));
+  const startNewMenu = useAction(async () => {
+    await markFoodUnavailable(client, menu, ...foodIds);
+    navigation.navigate('MenuBuilder', {});
+  });
 
   function toggleFoodId(foodId: string): void {
     setFoodIds(
@@ -44,7 +52,7 @@ export function RanOutSheet({
 
   function confirmFoods(): void {
     closeSheet();
-    if (isMenuEmptied) navigation.navigate('MenuBuilder', {});
+    if (isMenuEmptied) startNewMenu.run();
     else onConfirm(foodIds);
   }
 

@@ -25,7 +25,10 @@ export async function reopenMenu(
   });
 }
 
-/** Reopens menu with foodIds deselected and pictured as "No more today". */
+/**
+ * Reopens menu with foodIds deselected and pictured as "No more today". If no food is left, only
+ * the Plate changes.
+ */
 export function markFoodUnavailable(
   client: ParentClient,
   menu: Menu,
