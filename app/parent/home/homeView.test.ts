@@ -2,7 +2,9 @@ import { buildMenuContent } from '../../../dev/demo/seedKitchen';
 import { chooseFoods, syncClients } from '../../../dev/demo/setUpFamily';
 import { DINNER, sendTitledMenu } from '../../../test/meals';
 import { createTestFamily } from '../../../test/testFamily';
-import { HOUR_MS } from '../../time/durations';
+import { HOUR_MS, MINUTE_MS } from '../../time/durations';
+import { editPlate } from '../journal/editPlates';
+import { getPlateKey } from '../journal/plate';
 import { reopenMenu } from '../menus/reopenMenu';
 import { sendMenu } from '../menus/sendMenu';
 import { getHomeView } from './homeView';
@@ -30,6 +32,34 @@ test('unprepared choices stay when a newer menu is sent', async () => {
   await sendTitledMenu(family.parent, 'Newer');
 
   expect(getView(family).unpreparedPlates).toMatchObject([{ menu: { title: 'Dinner' } }]);
+});
+
+test('prepared choices leave when a newer menu is sent', async () => {
+  const family = await createTestFamily(ANSWERED_SETUP);
+  const plateKey = getPlateKey(getView(family).latestPlate);
+  await editPlate(family.parent.store, plateKey, () => ({ preparedFoodIds: ['toast'] }));
+
+  await sendTitledMenu(family.parent, 'Newer');
+
+  expect(getView(family).unpreparedPlates).toEqual([]);
+});
+
+test('an unanswered menu leaves once its meal date has passed', async () => {
+  const family = await createTestFamily({ sentMenu: DINNER });
+
+  expect(getView(family, UNTIL_MORNING_MS).status).toBe('idle');
+});
+
+test.each([
+  [119, 'offline'],
+  [121, 'stale'],
+])('a Send queued for %i minutes has the status %s', async (minuteCount, expectedStatus) => {
+  const family = await createTestFamily({ stage: 'signedIn', savedMenus: [DINNER] });
+  family.phone.services.network.setOffline(true);
+
+  await sendTitledMenu(family.parent, 'Queued');
+
+  expect(getView(family, minuteCount * MINUTE_MS).status).toBe(expectedStatus);
 });
 
 test('choices leave once their meal date has passed', async () => {

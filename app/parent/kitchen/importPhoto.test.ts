@@ -1,6 +1,8 @@
 import { readFile, rename } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { buildPlate } from '../../../dev/demo/buildPlate';
+import { storePlates } from '../../../dev/demo/seedJournal';
 import { buildMenuContent } from '../../../dev/demo/seedKitchen';
 import { syncClients } from '../../../dev/demo/setUpFamily';
 import { waitForState } from '../../../dev/demo/waitForState';
@@ -101,6 +103,19 @@ test('the photo of a removed food is kept while a sent menu shows it', async () 
   const family = await createTestFamily();
   const image = await addPhotoFood(family);
   await sendPhotoFood(family.parent);
+  await removePhotoFood(family.parent);
+
+  const parent = await restartDevice(family.phone);
+
+  expect(parent.images.hasImage(image)).toBe(true);
+});
+
+test('the photo of a removed food is kept while a plate shows it', async () => {
+  const family = await createTestFamily({ stage: 'signedIn' });
+  const image = await addPhotoFood(family);
+  const plateSetup = { mealDate: '2026-06-01', chosenFoodIds: ['kugel'] };
+  const plate = buildPlate(plateSetup, [buildFood({ name: 'Kugel', image })]);
+  await storePlates(family.parent.store, [plate]);
   await removePhotoFood(family.parent);
 
   const parent = await restartDevice(family.phone);
