@@ -1,14 +1,11 @@
 import { expect } from '@playwright/test';
 import { DAY_MS } from '../app/time/durations';
+import { openHistory } from './fixtures/menuActions';
 import { getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const MENU = { title: 'Dinner', sections: [{ name: 'Main', foodIds: ['toast', 'peas', 'milk'] }] };
 const PLATE = { ...MENU, mealDate: '2027-01-11', chosenFoodIds: ['toast'] };
-
-function openHistory({ page }) {
-  return page.getByRole('tab', { name: 'History' }).click();
-}
 
 function getPlateCard({ page }) {
   return page.getByRole('button', { name: 'Chosen: Toast. Also offered: Peas, Milk' });

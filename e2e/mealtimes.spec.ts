@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { HOUR_MS } from '../app/time/durations';
 import {
   addFoods,
   getHeading,
@@ -15,7 +16,6 @@ import { LUNCHBOX, MORNINGS } from './fixtures/menuSetups';
 import { getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
-const HOUR_MS = 3_600_000;
 const ANSWERED_SETUP = {
   sentMenu: MORNINGS,
   chosenFoodIds: ['toast', 'milk'],
@@ -43,6 +43,8 @@ test('the picks stay in sight while the child waits', async ({ openDevice, advan
 
 test('Take back puts the menu away on the tablet', async ({ openDevices }) => {
   const { phone, tablet } = await openDevices({ sentMenu: MORNINGS });
+  await tablet.setClockPaused(true);
+  await getHeading(phone, 'Sam is choosing').waitFor();
 
   await getButton(phone, 'Take back').tap();
   await getButton(phone, 'Take it back').tap();
@@ -67,7 +69,7 @@ test('Ran out deselects the food and pictures it as no more today', async ({ ope
   await expect(tablet.page.getByRole('checkbox', { checked: true })).toHaveText(['Milk']);
 });
 
-test('a mended meal is one plate, without the food that ran out', async ({ openDevices }) => {
+test('a reopened meal is one plate, without the food that ran out', async ({ openDevices }) => {
   const { phone, tablet } = await openDevices(ANSWERED_SETUP);
   await reportRanOut(phone, 'Toast');
 
@@ -121,7 +123,9 @@ test('a restart keeps the child in the menu on the phone', async ({ openDevice }
   await expect(phone.page.getByRole('tab')).toHaveCount(0);
 });
 
-test('a child who holds the exit button for 2 seconds can go on choosing', async ({ openDevice }) => {
+test('a child who holds the exit button for 2 seconds can go on choosing', async ({
+  openDevice,
+}) => {
   const phone = await openDevice('phone', { sentMenu: MORNINGS });
   await getButton(phone, 'Choose on this phone').tap();
 

@@ -94,8 +94,10 @@ test('four taps on Send with a lost response make one active menu', async ({
 }) => {
   const phone = await openDevice('phone', { savedMenus });
   await addSlowLossyNetwork(phone, /^\/menus/);
+  await phone.setClockPaused(true);
 
   await tapRepeatedly(getButton(phone, 'Send Mornings'), 4);
+  await phone.setClockPaused(false);
   await expect(phone.page.getByText('Will send when online')).toBeVisible();
   await phone.removeNetworkFaults();
 

@@ -1,12 +1,8 @@
 import { expect } from '@playwright/test';
 import { signIn } from '../test/server/families';
-import {
-  getHeading,
-  openSettingsRow,
-  readFamilyCode,
-  requestSignInEmail,
-} from './fixtures/accountActions';
+import { openSettingsRow, readFamilyCode, requestSignInEmail } from './fixtures/accountActions';
 import type { BrowserDevice } from './fixtures/BrowserDevice';
+import { getHeading } from './fixtures/menuActions';
 import { getButton, getTile, typeFamilyCode } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 

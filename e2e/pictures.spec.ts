@@ -50,9 +50,8 @@ test('an offline restart keeps the picks and the photo of a section not yet open
     buildLibrarySection('Drink', 1, ['milk']),
     buildSection({ name: 'After', foods: [await uploadPhotoFood(parent, 'Kugel')] }),
   ];
-  const download = tablet.page.waitForResponse(/\/images\//);
   await parent.sendMenu({ sections });
-  await download;
+  await tablet.page.getByLabel('Kugel').locator('img').waitFor({ state: 'attached' });
   await getTile(tablet, 'Toast').tap();
   await expect(getTile(tablet, 'Toast')).toBeChecked();
 
@@ -82,6 +81,7 @@ test('a failed download shows a named tile, then its picture, and no tile moves'
   await parent.sendMenu({ sections: [buildSection({ foods })] });
   await expect(tablet.page.getByRole('checkbox').locator('img')).toHaveCount(2);
   await expect(getTile(tablet, 'Latkes')).toContainText('Latkes');
+  await expect(getTile(tablet, 'Latkes').getByText('L', { exact: true })).toBeVisible();
   const initialBoxes = await getTileBoxes(tablet);
 
   await tablet.removeNetworkFaults();

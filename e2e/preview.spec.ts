@@ -18,8 +18,7 @@ test('Start fresh gives a phone that is signed out', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Start fresh' }).click();
 
-  await kitchenTab.waitFor({ state: 'detached' });
-  await phone.locator('body:has(#status-bar):not(:has(#splash-screen))').waitFor();
+  await phone.getByLabel('Your email').waitFor();
   await expect(kitchenTab).toBeHidden();
 });
 

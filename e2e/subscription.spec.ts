@@ -1,8 +1,9 @@
 import { LIBRARY } from '@child-meal-menu/catalog/library';
 import { expect } from '@playwright/test';
 import { DAY_MS } from '../app/time/durations';
-import { getHeading, openSettingsRow, readFamilyCode } from './fixtures/accountActions';
+import { openSettingsRow, readFamilyCode } from './fixtures/accountActions';
 import type { BrowserDevice } from './fixtures/BrowserDevice';
+import { getHeading } from './fixtures/menuActions';
 import {
   buildLibrarySection,
   connectParent,
@@ -94,6 +95,7 @@ test('no tablet screen has a price, a purchase or a link', async ({
   await parent.sendMenu({ sections });
   await expectNoCommerce(tablet, 'Toast');
   await getTile(tablet, 'Toast').tap();
+  await tablet.setClockPaused(true);
   await getButton(tablet, 'Done').tap();
   await expectNoCommerce(tablet, 'Sent to your grown-up');
   await advanceClock(60_000);

@@ -1,6 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { VIEWPORT_SIZES } from './fixtures/BrowserDevice';
+import { VIEWPORT_SIZES, type BrowserDevice } from './fixtures/BrowserDevice';
 import { connectParent, getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
@@ -36,10 +36,13 @@ async function startTouch(locator: Locator) {
   return touch;
 }
 
-/** The pauses in this file are part of a gesture. None waits for the app. */
-async function tapTwice(locator: Locator) {
+/** Leaves the clock paused, so that the app sees 150 ms between the taps on any machine. */
+async function tapTwice(tablet: BrowserDevice, locator: Locator) {
+  await tablet.setClockPaused(true);
   const touch = await startTouch(locator);
-  await Promise.all([touch.release(), sleep(150)]);
+  await touch.release();
+  await tablet.evaluateServices(({ clock }) => clock.advanceTime(150));
+  await sleep(150);
   await Promise.all([touch.press(), touch.release()]);
 }
 
@@ -74,6 +77,7 @@ test('with a pick limit of 2, a third food shakes and stays unselected', async (
 test('with Reduce Motion, an outline replaces the shake', async ({ openDevice }) => {
   const tablet = await openDevice('tablet', { sentMenu: BREAKFAST });
   await tablet.page.emulateMedia({ reducedMotion: 'reduce' });
+  await tablet.setClockPaused(true);
   await getTile(tablet, 'Toast').tap();
   await getTile(tablet, 'Pancakes').tap();
   const displacement = await trackDisplacement(getTile(tablet, 'Crackers'));
@@ -81,6 +85,7 @@ test('with Reduce Motion, an outline replaces the shake', async ({ openDevice })
   await getTile(tablet, 'Crackers').tap();
 
   await expect(tablet.page.getByTestId('full-section-outline')).toBeVisible();
+  await tablet.setClockPaused(false);
   await expect(tablet.page.getByTestId('full-section-outline')).toBeHidden();
   expect(await displacement.jsonValue()).toEqual({ maximum: 0 });
 });
@@ -90,8 +95,8 @@ test('two taps 150 ms apart select a food, and a third 2 s later deselects it', 
 }) => {
   const tablet = await openDevice('tablet', { sentMenu: BREAKFAST });
 
-  await tapTwice(getTile(tablet, 'Toast'));
-  await sleep(2000);
+  await tapTwice(tablet, getTile(tablet, 'Toast'));
+  await tablet.evaluateServices(({ clock }) => clock.advanceTime(2000));
   await expect(getTile(tablet, 'Toast')).toBeChecked();
 
   await getTile(tablet, 'Toast').tap();
@@ -102,7 +107,7 @@ test('a double tap on Next before the last section only turns the page', async (
   const tablet = await openDevice('tablet', { sentMenu: BREAKFAST });
   await getTile(tablet, 'Toast').tap();
 
-  await tapTwice(getButton(tablet, 'Next'));
+  await tapTwice(tablet, getButton(tablet, 'Next'));
 
   await expect(getTile(tablet, 'Milk')).toBeInViewport({ ratio: 1 });
   await expect(getTile(tablet, 'Milk')).not.toBeChecked();

@@ -39,6 +39,7 @@ test('a menu that arrives on Waiting opens without the New menu card', async () 
 test('a replacement shows the New menu card, then the menu with no picks', async () => {
   const { parentApi, clock } = await renderTablet({ sentMenu: DINNER });
   await fireEvent.press(await findTile('Toast'));
+  clock.setPaused(true);
 
   await parentApi.sendMenu(buildMenu({ sentAt: clock.now() }));
 
@@ -51,6 +52,7 @@ test('a menu that is taken back shows its card, then Waiting', async () => {
   const { parentApi, clock } = await renderTablet();
   const menu = await parentApi.sendMenu(buildMenu({ sentAt: clock.now() }));
   await findTile('Toast');
+  clock.setPaused(true);
 
   await parentApi.cancelMenu(menu.id);
 
@@ -70,6 +72,7 @@ test('picks survive a restart', async () => {
 
 test('Done shows Sent, then the picks under You chose', async () => {
   const { clock } = await renderTablet({ sentMenu: DINNER });
+  clock.setPaused(true);
 
   await chooseToast();
 

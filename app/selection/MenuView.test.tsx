@@ -19,7 +19,7 @@ function buildThreeSectionMenu(overrides = {}) {
 /** The clock moves only by advanceTime, so that a slow render cannot separate a double tap. */
 async function renderMenu(overrides = {}) {
   const services = createTestServices();
-  services.clock.now = services.clock.getOffsetMs;
+  services.clock.setPaused(true);
   const props = {
     menu: buildThreeSectionMenu(),
     initialSelections: [],

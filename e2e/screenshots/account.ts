@@ -1,7 +1,6 @@
 import { DAY_MS } from '../../app/time/durations';
 import { signIn } from '../../test/server/families';
 import {
-  getHeading,
   openSettingsRow,
   readFamilyCode,
   requestSignInEmail,
@@ -9,6 +8,7 @@ import {
 } from '../fixtures/accountActions';
 import type { BrowserDevice } from '../fixtures/BrowserDevice';
 import { captureScreen } from '../fixtures/captureScreen';
+import { getHeading } from '../fixtures/menuActions';
 import { getButton } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 

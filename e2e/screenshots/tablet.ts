@@ -47,14 +47,6 @@ async function captureTablet(tablet: BrowserDevice, screenName: string, expected
   await captureScreen(tablet, screenName, SIZES);
 }
 
-/** Keeps a timed screen up for as long as its capture takes. */
-async function freezeClock(tablet: BrowserDevice) {
-  await tablet.evaluateServices(({ clock }) => {
-    const timestamp = clock.now();
-    clock.now = () => timestamp;
-  });
-}
-
 async function openJoinScreen(tablet: BrowserDevice) {
   await tablet.page.getByRole('button', { name: /This is my child/ }).tap();
 }
@@ -94,7 +86,7 @@ test('choosing', async ({ openDevice, advanceClock }) => {
   await captureTablet(tablet, 'menu-with-picks', 'You can choose up to 2');
 
   await tablet.setOffline(true);
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   await getButton(tablet, 'Done').tap();
   await expect(tablet.page.getByLabel('On its way').locator('..')).toHaveCSS('opacity', '1');
   await captureTablet(tablet, 'sent-offline', 'Sent to your grown-up');
@@ -133,7 +125,7 @@ test('the largest menu', async ({ openDevice, server }) => {
   });
   await captureTablet(tablet, 'menu-largest', 'You can choose up to 5');
 
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   await getButton(tablet, 'Done').tap();
   await captureTablet(tablet, 'sent-30-foods', 'Sent to your grown-up');
 });
@@ -155,7 +147,7 @@ test('a food that ran out, a photo and initials', async ({ openDevice, server })
   await tapTile(tablet, 'Grandma’s soup');
   await captureTablet(tablet, 'menu-ran-out', 'No more today');
 
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   await tapTile(tablet, 'Our pancakes');
   await captureTablet(tablet, 'menu-full-reduce-motion', 'No more today');
 });
@@ -165,7 +157,7 @@ test('not now', async ({ openDevice }) => {
   await getButton(tablet, 'Not now').tap();
   await captureTablet(tablet, 'not-now', 'Keep choosing');
 
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   await getButton(tablet, 'Not now').tap();
   await captureTablet(tablet, 'sent-nothing', 'Sent to your grown-up');
 });
@@ -173,7 +165,7 @@ test('not now', async ({ openDevice }) => {
 test('cards', async ({ openDevice, server }) => {
   const tablet = await openDevice('tablet', { sentMenu: DINNER });
   const parent = await connectParent(server);
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   const menu = await parent.sendMenu({});
   await captureTablet(tablet, 'card-new-menu', 'New menu');
 
@@ -185,7 +177,7 @@ test('an answer that cannot be stored', async ({ openDevice }) => {
   const tablet = await openDevice('tablet', { sentMenu: DINNER });
   await tapTile(tablet, 'Chicken nuggets');
   await tablet.setFailingDatabaseOperations(['write']);
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   await getButton(tablet, 'Done').tap();
   await captureTablet(tablet, 'menu-not-stored', 'Show your grown-up');
 
@@ -213,7 +205,7 @@ test('choosing with large text', async ({ openDevice }) => {
   await tapTile(tablet, 'Strawberries');
   await captureTablet(tablet, 'large-menu', 'You can choose up to 2');
 
-  await freezeClock(tablet);
+  await tablet.setClockPaused(true);
   await getButton(tablet, 'Done').tap();
   await captureTablet(tablet, 'large-sent', 'Sent to your grown-up');
 });
