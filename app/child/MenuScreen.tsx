@@ -1,12 +1,18 @@
 import type { Menu } from '@child-meal-menu/contracts/menu';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { MenuView } from '../selection/MenuView';
 import { useValue } from '../storage/hooks';
 import type { ChildClient } from './childClient';
 import { IS_SPEECH_ENABLED, SELECTIONS } from './childState';
 import { saveSelections, submitChoice, submitEmptyChoice } from './submitChoice';
 
-export function MenuScreen({ client, menu }: { client: ChildClient; menu: Menu }): ReactElement {
+interface Props {
+  client: ChildClient;
+  menu: Menu;
+}
+
+/** Memoized, because saving the picks renders its parent again after each tap. */
+export const MenuScreen = memo(function MenuScreen({ client, menu }: Props): ReactElement {
   const isSpeechEnabled = useValue(client.store, IS_SPEECH_ENABLED);
 
   /** The menu stays open with its picks, and the next tap writes them again. */
@@ -26,4 +32,4 @@ export function MenuScreen({ client, menu }: { client: ChildClient; menu: Menu }
       onNotNow={() => submitEmptyChoice(client, menu.id)}
     />
   );
-}
+});

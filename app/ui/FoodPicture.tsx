@@ -1,6 +1,6 @@
 import { LIBRARY_IMAGES } from '@child-meal-menu/catalog/images';
 import type { Food, FoodImage } from '@child-meal-menu/contracts/food';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { FoodInitials } from './FoodInitials';
 import { GrayscaleImage } from './GrayscaleImage';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** A decoration: the enclosing control or a text beside it names the food. */
-export function FoodPicture({
+export const FoodPicture = memo(function FoodPicture({
   food,
   size,
   height = size,
@@ -63,7 +63,7 @@ export function FoodPicture({
       </View>
     </View>
   );
-}
+});
 
 function useImageSource(image: FoodImage): number | { uri: string } | null {
   const getImageUri = useContext(ImageUriContext);

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -13,7 +13,7 @@ interface Props {
   strokeWidth?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 22,
   color = 'textPrimary',
@@ -25,4 +25,4 @@ export function Icon({
       <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
