@@ -23,9 +23,9 @@ function createAlert(sentMenuId: string): object {
   };
 }
 
-/** APNs requires priority 5 here. Android starts the background handler only at high priority. */
+/** APNs requires priority 5 here, and FCM demotes high-priority messages that show no alert. */
 const SILENT_DELIVERY = {
-  android: { priority: 'HIGH' },
+  android: { priority: 'NORMAL' },
   apns: {
     headers: { 'apns-push-type': 'background', 'apns-priority': '5' },
     payload: { aps: { 'content-available': 1 } },

@@ -37,7 +37,7 @@ test('an alert has high priority and uses the choices channel', async () => {
   ]);
 });
 
-test('a push to the tablet shows nothing and can wake it', async () => {
+test('a push to the tablet shows nothing and has background priority', async () => {
   const { fcm, notifier } = await startNotifier();
 
   await notifier.sendPush({ token: 'tablet-token', type: 'menuSent', sentMenuId: 'menu-1' });
@@ -46,7 +46,7 @@ test('a push to the tablet shows nothing and can wake it', async () => {
     {
       token: 'tablet-token',
       data: { type: 'menuSent', sentMenuId: 'menu-1' },
-      android: { priority: 'HIGH' },
+      android: { priority: 'NORMAL' },
       apns: {
         headers: { 'apns-push-type': 'background', 'apns-priority': '5' },
         payload: { aps: { 'content-available': 1 } },
