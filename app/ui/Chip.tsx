@@ -15,6 +15,8 @@ interface Props {
   /** Shown instead of an icon, such as a color swatch. */
   leading?: ReactNode;
   trailingIcon?: IconComponent;
+  /** Shares the width of a wrapping ChipRow with the other chips, with less padding if needed. */
+  isStretched?: boolean;
   'aria-label'?: string;
 }
 
@@ -26,6 +28,7 @@ export function Chip({
   icon,
   leading,
   trailingIcon,
+  isStretched = false,
   'aria-label': accessibleName,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -39,9 +42,9 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
     >
-      <View style={[styles.chip, stateStyle]}>
+      <View style={[styles.chip, isStretched && styles.stretchedChip, stateStyle]}>
         {icon ? <Icon icon={icon} size={16} color={color} /> : leading}
         <Text variant="tileLabel" color={color}>
           {label}
@@ -65,4 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedChip: { paddingHorizontal: SPACING.xs },
 });

@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { CheckMark } from './CheckMark';
 import { FoodPicture, type PicturedFood } from './FoodPicture';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
+import { fitLongestWord } from './textWidth';
 import { RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+
+const LABEL_FONT_SIZE = 14;
+const LINE_HEIGHT_RATIO = 18 / 14;
 
 interface Props extends Pick<
   ViewProps,
   'aria-label' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   food: PicturedFood;
-  /** The width. Without it, the tile is as wide as its parent. */
+  /** The width, to which the name is fitted. Without it, the tile is as wide as its parent. */
   size?: number;
   /** A second line, such as "Out for now". */
   caption?: string;
@@ -32,6 +36,8 @@ export function FoodTile({
   ...accessibilityProps
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = fitLongestWord(food.name, LABEL_FONT_SIZE * fontScale, size ?? Infinity);
   const content = (
     <>
       <View style={styles.picture}>
@@ -46,6 +52,8 @@ export function FoodTile({
         variant="tileLabel"
         color={isUnavailable ? 'textSecondary' : 'textPrimary'}
         align="center"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
       >
         {food.name}
       </Text>

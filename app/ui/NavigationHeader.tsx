@@ -3,11 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { MIN_TARGET_SIZE, SPACING } from './theme';
-
-/** The header does not scroll, so it leaves the height to the content. */
-const MAX_TITLE_FONT_SCALE = 1.35;
 
 interface Props {
   title?: string;
@@ -29,7 +26,7 @@ export function NavigationHeader({ title, onBack, onClose, trailing }: Props): R
           variant="rowTitle"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {title}
         </Text>

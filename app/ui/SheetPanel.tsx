@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 
 export interface SheetProps {
@@ -25,7 +25,13 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactElement {
       style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="heading" numberOfLines={4} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={4}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text';
+import { MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { estimateTextWidth } from './textWidth';
 import { MIN_TARGET_SIZE, SPACING } from './theme';
 import { useContentWidth } from './useContentWidth';
 
 const MIN_FONT_SIZE = 22;
 const MAX_FONT_SIZE = 30;
-const MAX_OVERLINE_FONT_SCALE = 1.35;
 
 interface Props {
   title: string;
@@ -28,7 +27,7 @@ export function TabHeader({ title, overline, trailing }: Props): ReactElement {
           <Text
             variant="tileLabel"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_OVERLINE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {overline}
           </Text>

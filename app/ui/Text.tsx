@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONTS, useTheme, type ColorName } from './theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
+/** For a header that does not scroll, so that it leaves the height to the content. */
+export const MAX_HEADER_FONT_SCALE = 1.35;
 /** Type that starts large grows less, as in the system's own text styles. */
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { title: 1.35, heading: 1.75 };
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  title: MAX_HEADER_FONT_SCALE,
+  heading: 1.75,
+};
 
 const variantStyles = StyleSheet.create({
   title: { fontFamily: FONTS.extraBold, fontSize: 30, lineHeight: 37, letterSpacing: -0.3 },

@@ -6,13 +6,15 @@ import { Text } from './Text';
 import { SPACING } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
+const COUNTER_THRESHOLD_RATIO = 0.8;
+
 interface Props extends Omit<InputBoxProps, 'hasError'> {
   label: string;
   value: string;
   /** Keeps label as the accessible name only. */
   isLabelHidden?: boolean;
   error?: string | null;
-  /** Shows a count of code points out of this limit. Longer text is kept, for the schema to report. */
+  /** Near this many code points, the label shows a count. Longer text is kept, for the schema. */
   counterLimit?: number;
 }
 
@@ -25,23 +27,14 @@ export function TextField({
 }: Props): ReactElement {
   useAnnouncement(error);
   const length = countCodePoints(inputProps.value);
-  const hasCounter = counterLimit !== undefined;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <Text variant="label" color="textSecondary">
-          {label}
-        </Text>
-      )}
-      <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
-      {(Boolean(error) || hasCounter) && (
-        <View style={styles.footer}>
-          {error ? (
-            <Text role="alert" variant="tileLabel" color="destructive">
-              {error}
-            </Text>
-          ) : null}
-          {hasCounter && (
+        <View style={styles.header}>
+          <Text variant="label" color="textSecondary">
+            {label}
+          </Text>
+          {counterLimit !== undefined && length >= counterLimit * COUNTER_THRESHOLD_RATIO && (
             <Text
               variant="caption"
               color={length > counterLimit ? 'destructive' : 'textSecondary'}
@@ -52,12 +45,18 @@ export function TextField({
           )}
         </View>
       )}
+      <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
+      {error ? (
+        <Text role="alert" variant="tileLabel" color="destructive">
+          {error}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  footer: { flexDirection: 'row', gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   counter: { flexShrink: 0, marginLeft: 'auto' },
 });

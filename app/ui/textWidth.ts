@@ -10,10 +10,20 @@ const LOWER_CASE_WIDTH = 0.62;
 const UPPER_CASE_WIDTH = 0.78;
 /** W, CJK and emoji. */
 const WIDE_WIDTH = 1.12;
+/** A line can break at a space, after a hyphen and at any CJK character. */
+const WORD_PATTERN = /[^\s\u2e80-\uffff-]+-?/g;
+const MIN_FIT_RATIO = 0.7;
 
 /** Estimates the width of text in em, for a layout that must be final in its first frame. */
 export function estimateTextWidth(text: string): number {
   return Array.from(text).reduce((sum, character) => sum + estimateCharacterWidth(character), 0);
+}
+
+/** Returns fontSize, reduced by up to 30% so that no word of text is wider than width. */
+export function fitLongestWord(text: string, fontSize: number, width: number): number {
+  const wordWidths = (text.match(WORD_PATTERN) ?? []).map(estimateTextWidth);
+  const fittedSize = width / Math.max(WIDE_WIDTH, ...wordWidths);
+  return Math.min(fontSize, Math.max(fittedSize, fontSize * MIN_FIT_RATIO));
 }
 
 function estimateCharacterWidth(character: string): number {

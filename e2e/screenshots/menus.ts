@@ -103,3 +103,11 @@ test('choosing on the phone', async ({ openDevice }) => {
   await expect(getHeading(phone, 'Show your grown-up')).toBeVisible();
   await captureScreen(phone, 'local-selection-done');
 });
+
+test('choosing on the phone with large text', async ({ openDevice }) => {
+  const phone = await openDevice('phone', { sentMenu: DINNER });
+  await phone.setTextSizePercent(200);
+  await getButton(phone, 'Choose on this phone').tap();
+  await expect(getButton(phone, 'Hold to leave')).toBeVisible();
+  await captureScreen(phone, 'local-selection-large-text');
+});

@@ -6,9 +6,10 @@ import { FoodPicture } from '../../ui/FoodPicture';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const PICTURE_SIZE = 60;
-/** Taller text, from a long note or a large text size, moves below the picture at full width. */
+/** Taller text moves below the picture at full width, as large text does. */
 const MAX_INLINE_TEXT_HEIGHT = 2 * PICTURE_SIZE;
 
 interface Props {
@@ -18,10 +19,11 @@ interface Props {
 }
 
 export function FoodCheckbox({ food, isChecked, onPress }: Props): ReactElement {
-  const [isStacked, setIsStacked] = useState(false);
+  const [hasOverflow, setHasOverflow] = useState(false);
+  const isStacked = useIsLargeText() || hasOverflow;
 
   function checkTextHeight({ nativeEvent }: LayoutChangeEvent): void {
-    if (nativeEvent.layout.height > MAX_INLINE_TEXT_HEIGHT) setIsStacked(true);
+    if (nativeEvent.layout.height > MAX_INLINE_TEXT_HEIGHT) setHasOverflow(true);
   }
 
   const texts = (

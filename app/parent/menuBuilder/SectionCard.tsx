@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   pickLimit: {
+    marginLeft: 'auto',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,12 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import { MAX_SECTION_FOOD_COUNT } from '@child-meal-menu/contracts/menu';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReader } from '../../storage/hooks';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useContentWidth } from '../../ui/useContentWidth';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { getKitchenItems } from '../menus/composeMenu';
 import type { TemplateSection } from '../menus/menuTemplates';
 import { useParentClient } from '../ParentClientContext';
@@ -26,9 +27,11 @@ interface Props {
 export function SectionFoods({ section, onChange, onAddFoods }: Props): ReactElement {
   const items = getKitchenItems(useReader(useParentClient().store), [section]);
   const [openFood, setOpenFood] = useState<Food | null>(null);
-  const [isList, setIsList] = useState(false);
+  const [hasOverflow, setHasOverflow] = useState(false);
+  const isList = useIsLargeText() || hasOverflow;
+  const { fontScale } = useWindowDimensions();
   const rowWidth = useContentWidth() - 2 * SPACING.lg + TILE_GAP;
-  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP));
+  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE * fontScale + TILE_GAP));
   const tileSize =
     isList || items.length === 0 ? null : Math.floor(rowWidth / columnCount) - TILE_GAP;
   return (
@@ -39,7 +42,7 @@ export function SectionFoods({ section, onChange, onAddFoods }: Props): ReactEle
           item={item}
           tileSize={tileSize}
           onPress={() => setOpenFood(item.food)}
-          onNameOverflow={() => setIsList(true)}
+          onNameOverflow={() => setHasOverflow(true)}
         />
       ))}
       {items.length < MAX_SECTION_FOOD_COUNT ? (

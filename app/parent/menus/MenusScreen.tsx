@@ -23,7 +23,7 @@ export function MenusScreen(): ReactElement {
       <Screen header={<TabHeader title="Menus" />}>
         <EmptyState
           title="No saved menus yet"
-          message="Save a menu for mornings, school or dinner, and send it any day with one tap."
+          message="Save a menu for mornings, school or dinner, and send it again on any day with one tap."
         >
           <Button label="New menu" icon={Plus} onPress={openBuilder} />
         </EmptyState>
@@ -35,7 +35,7 @@ export function MenusScreen(): ReactElement {
       <Button label="New menu" icon={Plus} isCompact onPress={openBuilder} />
       <MenuList menus={savedMenus} sender={sender} isExpanded />
       <Text variant="caption" color="textSecondary" align="center">
-        Tap a menu to edit it or see more ways to use it.
+        Tap a menu to edit it or see more options.
       </Text>
       {sender.confirmationSheet}
     </Screen>
