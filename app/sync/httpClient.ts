@@ -2,7 +2,6 @@ import { ErrorResponseSchema } from '@child-meal-menu/contracts/errors';
 import * as v from 'valibot';
 import type { HttpRequest, HttpResponse } from '../services/Network';
 import type { Services } from '../services/Services';
-import { createObservable, type Observable } from '../storage/observable';
 import { ApiError, NetworkError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -24,14 +23,11 @@ export interface HttpClient {
     schema: v.GenericSchema<unknown, Output>,
   ): Promise<Output>;
   requestImage(request: ApiRequest): Promise<Uint8Array>;
-  /** false from a NetworkError until the server's next answer. */
-  isReachable: Observable<boolean>;
   /** Rejects the pending requests and all later ones. */
   close(): void;
 }
 
 export function createHttpClient({ transport, clock }: Services): HttpClient {
-  const isReachable = createObservable(true);
   const pendingControllers = new Set<AbortController>();
   let isClosed = false;
 
@@ -50,10 +46,8 @@ export function createHttpClient({ transport, clock }: Services): HttpClient {
       const response = await transport.fetch(url, encodeRequest(request, controller.signal));
       if (response.status >= 400) throw await readApiError(response);
       const output = await readBody(response);
-      isReachable.setState(true);
       return output;
     } catch (error) {
-      isReachable.setState(error instanceof ApiError);
       if (error instanceof ApiError) throw error;
       throw new NetworkError(`${description} received no valid response`, { cause: error });
     } finally {
@@ -66,7 +60,6 @@ export function createHttpClient({ transport, clock }: Services): HttpClient {
     requestJson: (request, schema) =>
       sendRequest(request, (response) => readJson(response, schema)),
     requestImage: (request) => sendRequest(request, readImage),
-    isReachable,
     close() {
       isClosed = true;
       pendingControllers.forEach((controller) => controller.abort());

@@ -1,3 +1,4 @@
+import type { PushTokenRequest } from '@child-meal-menu/contracts/device';
 import type { Menu } from '@child-meal-menu/contracts/menu';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
@@ -52,7 +53,8 @@ export function startSyncEngine<Operation>(
   const pushTokenTask = createRetryingTask(services, 'pushToken', async () => {
     const token = await push.getToken();
     if (token === registeredPushToken) return;
-    await api.requestAcknowledgement({ method: 'PUT', path: '/push-token', body: { token } });
+    const body: PushTokenRequest = { token };
+    await api.requestAcknowledgement({ method: 'PUT', path: '/push-token', body });
     registeredPushToken = token;
   });
 

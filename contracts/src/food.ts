@@ -3,7 +3,7 @@ import { UuidSchema } from './primitives';
 import { FoodTagsSchema } from './tags';
 import { createOptionalTextSchema, createRequiredTextSchema } from './text';
 
-export const MAX_FOOD_NAME_LENGTH = 60;
+const MAX_FOOD_NAME_LENGTH = 60;
 export const MAX_SERVING_NOTE_LENGTH = 120;
 
 export const TILE_COLORS = ['cream', 'mint', 'sky', 'rose', 'lilac'] as const;
