@@ -1,8 +1,6 @@
 import { exportBackup } from '../app/parent/backup/exportBackup';
 import { importBackup } from '../app/parent/backup/importBackup';
 import { openBackup } from '../app/parent/backup/openBackup';
-import { getPlateTable, JOURNAL_MONTHS } from '../app/parent/journal/journalTables';
-import { comparePlates } from '../app/parent/journal/plate';
 import type { ParentClient } from '../app/parent/parentClient';
 import type { FileImage } from '../app/storage/imageStore';
 import type { FamilySetup } from '../dev/demo/FamilySetup';
@@ -23,12 +21,6 @@ export async function createBackup(parent: ParentClient): Promise<Uint8Array> {
 export async function restoreBytes(parent: ParentClient, bytes: Uint8Array) {
   await parent.services.files.writeFile(BACKUP_PATH, bytes);
   return importBackup(parent, await openBackup(parent.services.files, BACKUP_PATH));
-}
-
-export async function readAllPlates({ store }: ParentClient) {
-  const months = store.getRecords(JOURNAL_MONTHS);
-  const plateLists = await Promise.all(months.map(({ id }) => store.scanTable(getPlateTable(id))));
-  return plateLists.flat().sort(comparePlates);
 }
 
 /** Returns a phone in the state of setup that stores PHOTOS, its backup, and a new phone. */

@@ -2,8 +2,9 @@ import type { Choice } from '@child-meal-menu/contracts/choice';
 import type { DeviceCredentials } from '@child-meal-menu/contracts/device';
 import type { Entitlement } from '@child-meal-menu/contracts/entitlement';
 import type { Food } from '@child-meal-menu/contracts/food';
-import type { Menu, Section, Selections } from '@child-meal-menu/contracts/menu';
+import type { Menu, Section } from '@child-meal-menu/contracts/menu';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { buildSelections } from '../dev/demo/buildSelections';
 
 const DEFAULT_SENT_AT = Date.UTC(2027, 0, 11, 18);
 
@@ -58,16 +59,6 @@ export function buildMenu(overrides: Partial<Menu> = {}): Menu {
 export function buildPhotoMenu(photoId: string): Menu {
   const food = buildFood({ image: { type: 'photo', photoId } });
   return buildMenu({ sections: [buildSection({ foods: [food] })] });
-}
-
-/** Selects foodIds in each section of menu that holds them. */
-export function buildSelections(menu: Menu, foodIds: string[]): Selections {
-  return menu.sections
-    .map(({ id, foods }) => ({
-      sectionId: id,
-      foodIds: foodIds.filter((foodId) => foods.some((food) => food.id === foodId)),
-    }))
-    .filter((selection) => selection.foodIds.length > 0);
 }
 
 /** An answer to menu, made a minute after it was sent. */

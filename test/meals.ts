@@ -2,6 +2,7 @@ import { getChosenFoods } from '@child-meal-menu/contracts/menu';
 import type { ChildClient } from '../app/child/childClient';
 import { OPEN_MENU } from '../app/child/childState';
 import { getPlateTable, JOURNAL_MONTHS } from '../app/parent/journal/journalTables';
+import { comparePlates } from '../app/parent/journal/plate';
 import { sendMenu } from '../app/parent/menus/sendMenu';
 import { getSentMenus } from '../app/parent/menus/sentMenus';
 import type { ParentClient } from '../app/parent/parentClient';
@@ -30,7 +31,8 @@ export function getStatusByTitle(parent: ParentClient) {
 
 export async function readPlates({ store }: ParentClient) {
   const months = store.getRecords(JOURNAL_MONTHS);
-  return (await Promise.all(months.map(({ id }) => store.scanTable(getPlateTable(id))))).flat();
+  const plateLists = await Promise.all(months.map(({ id }) => store.scanTable(getPlateTable(id))));
+  return plateLists.flat().sort(comparePlates);
 }
 
 /** Returns the chosen food ids of each Plate. */

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { buildFood, buildMenu, buildSection, buildSelections } from '../../test/builders';
+import { buildSelections } from '../../dev/demo/buildSelections';
+import { buildFood, buildMenu, buildSection } from '../../test/builders';
 import { createTestServices } from '../../test/testDevice';
 import { ServicesContext } from '../services/ServicesContext';
 import { MenuView } from './MenuView';

@@ -1,6 +1,6 @@
 import { LIBRARY_IMAGES } from '@child-meal-menu/catalog/images';
 import { getLibraryImageUrlPath, getPhotoUrlPath } from '@child-meal-menu/contracts/images';
-import type { Menu } from '@child-meal-menu/contracts/menu';
+import { getMenuFoods, type Menu } from '@child-meal-menu/contracts/menu';
 import {
   getImageFileName,
   isFileImage,
@@ -14,7 +14,8 @@ import { TRANSFER_TIMEOUT_MS } from './httpClient';
 /** Returns, once each, the images of menus that are not bundled with this build. */
 export function getUnbundledImages(menus: Menu[]): FileImage[] {
   const images = menus
-    .flatMap((menu) => menu.sections.flatMap((section) => section.foods.map((food) => food.image)))
+    .flatMap(getMenuFoods)
+    .map((food) => food.image)
     .filter(isFileImage)
     .filter((image) => image.type === 'photo' || !LIBRARY_IMAGES.has(image.libraryId));
   return [...new Map(images.map((image) => [getImageFileName(image), image])).values()];

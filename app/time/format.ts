@@ -1,3 +1,4 @@
+import { getUtcOffsetMinutes } from './calendarDate';
 import { MINUTE_MS } from './durations';
 
 // Each formatter uses the device's locale. They all work in UTC, so that a calendar date or a
@@ -16,6 +17,11 @@ const MEDIUM_DATE_FORMATTER = createFormatter({ year: 'numeric', month: 'short',
 /** Returns the time of day at utcOffsetMinutes, such as "5:39 PM". */
 export function formatTime(timestamp: number, utcOffsetMinutes: number): string {
   return TIME_FORMATTER.format(timestamp + utcOffsetMinutes * MINUTE_MS);
+}
+
+/** Returns the time of day in the device's time zone. */
+export function formatLocalTime(timestamp: number): string {
+  return formatTime(timestamp, getUtcOffsetMinutes(timestamp));
 }
 
 /** Formats a calendar date as "Tuesday". */

@@ -7,6 +7,7 @@ import { createMealFields } from '../../app/parent/menus/composeMenu';
 import { SLOT_LABELS } from '../../app/parent/menus/slotLabels';
 import { getUtcOffsetMinutes } from '../../app/time/calendarDate';
 import { MINUTE_MS } from '../../app/time/durations';
+import { buildSelections } from './buildSelections';
 import type { PlateSetup } from './FamilySetup';
 
 const ANSWER_DELAY_MS = 3 * MINUTE_MS;
@@ -28,12 +29,7 @@ export function buildPlate(setup: PlateSetup, kitchenFoods: readonly Food[] = []
       (id) => kitchenFoods.find((food) => food.id === id) ?? getLibraryFood(id),
     ),
   }));
-  const selections = sections
-    .map(({ id, foods }) => ({
-      sectionId: id,
-      foodIds: chosenFoodIds.filter((foodId) => foods.some((food) => food.id === foodId)),
-    }))
-    .filter((selection) => selection.foodIds.length > 0);
+  const selections = buildSelections({ sections }, chosenFoodIds);
   const menu = {
     ...createMealFields('today', submittedAt - ANSWER_DELAY_MS),
     title: setup.title ?? SLOT_LABELS[slot],

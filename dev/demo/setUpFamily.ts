@@ -8,6 +8,7 @@ import { updateFamily } from '../../app/parent/settings/family';
 import { PARENT_OUTBOX } from '../../app/parent/sync/parentOutbox';
 import type { Runtime } from '../../app/runtime';
 import type { FakeBilling } from '../fakes/fakeBilling';
+import { buildSelections } from './buildSelections';
 import type { FamilySetup } from './FamilySetup';
 import { pairChild, signInParent, type ReadSignInCode } from './headlessSession';
 import { seedJournal } from './seedJournal';
@@ -71,13 +72,5 @@ export async function syncClients({ parent, child }: FamilyClients): Promise<voi
 /** Waits until the tablet shows a menu, then answers it. */
 export async function chooseFoods(child: ChildClient, foodIds: string[]): Promise<void> {
   const { menu } = await waitForState(child.store, (reader) => reader.getValue(OPEN_MENU));
-  const selections = menu.sections.map((section) => ({
-    sectionId: section.id,
-    foodIds: foodIds.filter((foodId) => section.foods.some((food) => food.id === foodId)),
-  }));
-  await submitChoice(
-    child,
-    menu.id,
-    selections.filter((selection) => selection.foodIds.length > 0),
-  );
+  await submitChoice(child, menu.id, buildSelections(menu, foodIds));
 }

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { buildFood, buildSelections, buildMenu } from '../../test/builders';
+import { buildSelections } from '../../dev/demo/buildSelections';
+import { buildFood, buildMenu } from '../../test/builders';
 import { VIEWPORT_SIZES, type BrowserDevice } from '../fixtures/BrowserDevice';
 import { captureScreen } from '../fixtures/captureScreen';
 import {

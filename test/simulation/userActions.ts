@@ -13,8 +13,8 @@ import { cancelMenu } from '../../app/parent/menus/cancelMenu';
 import { addUnavailableFoods, reopenMenu } from '../../app/parent/menus/reopenMenu';
 import { confirmStaleSend, sendMenu } from '../../app/parent/menus/sendMenu';
 import { DEVICE_ID } from '../../app/session/installation';
+import { buildSelections } from '../../dev/demo/buildSelections';
 import { buildMenuContent } from '../../dev/demo/seedKitchen';
-import { buildSelections } from '../builders';
 import type { SimulatedDevice } from './SimulatedDevice';
 import { FOOD_IDS, type SimulatedFamily } from './SimulatedFamily';
 

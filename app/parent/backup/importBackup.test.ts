@@ -1,14 +1,9 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  createBackedUpFamily,
-  createBackup,
-  PHOTOS,
-  readAllPlates,
-  restoreBytes,
-} from '../../../test/backups';
+import { createBackedUpFamily, createBackup, PHOTOS, restoreBytes } from '../../../test/backups';
 import { buildFood } from '../../../test/builders';
+import { readPlates } from '../../../test/meals';
 import { loadInsights } from '../insights/loadInsights';
 import { deleteAllPlates, editPlate } from '../journal/editPlates';
 import { getPlateKey } from '../journal/plate';
@@ -45,7 +40,7 @@ test('every field of every plate is restored', async () => {
 
   await restoreBytes(newParent, backupBytes);
 
-  expect(await readAllPlates(newParent)).toEqual(await readAllPlates(parent));
+  expect(await readPlates(newParent)).toEqual(await readPlates(parent));
 });
 
 test('the second restore writes nothing', async () => {
@@ -68,7 +63,7 @@ test('a deleted plate is restored', async () => {
 
   await restoreBytes(parent, backupBytes);
 
-  expect(await readAllPlates(parent)).toMatchObject([{ note: 'Tired' }]);
+  expect(await readPlates(parent)).toMatchObject([{ note: 'Tired' }]);
 });
 
 test.each([
@@ -76,12 +71,12 @@ test.each([
   ['an edited note is kept', 'Had a cold', 'Had a cold'],
 ])('%s', async (_title, note, expectedNote) => {
   const { parent, backupBytes } = await createBackedUpFamily({ plates: [PLATE] });
-  const [plate] = await readAllPlates(parent);
+  const [plate] = await readPlates(parent);
   await editPlate(parent.store, getPlateKey(plate), () => ({ note }));
 
   await restoreBytes(parent, backupBytes);
 
-  expect(await readAllPlates(parent)).toMatchObject([{ note: expectedNote }]);
+  expect(await readPlates(parent)).toMatchObject([{ note: expectedNote }]);
 });
 
 test('a free kitchen takes all 25 foods of a backup', async () => {
@@ -153,7 +148,7 @@ test('a backup in format 1 restores', async () => {
   expect(newParent.store.getRecords(MENU_TEMPLATES)).toMatchObject([
     { title: 'Mornings', sections: [{ name: 'Main', foodIds: ['toast', 'milk'] }] },
   ]);
-  expect(await readAllPlates(newParent)).toMatchObject([
+  expect(await readPlates(newParent)).toMatchObject([
     {
       menu: { mealDate: '2026-12-31', sections: [{ foods: [{ name: 'خبز' }, { name: 'Peas' }] }] },
       choice: { selections: [{ foodIds: ['toast'] }] },

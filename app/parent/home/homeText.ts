@@ -1,7 +1,7 @@
 import type { Menu } from '@child-meal-menu/contracts/menu';
 import { countCodePoints } from '@child-meal-menu/contracts/text';
-import { addDays, getLocalDate, getUtcOffsetMinutes } from '../../time/calendarDate';
-import { formatTime, formatWeekday } from '../../time/format';
+import { addDays, getLocalDate } from '../../time/calendarDate';
+import { formatLocalTime, formatWeekday } from '../../time/format';
 import type { RejectedOperation } from '../sync/parentOutbox';
 import type { HomeStatus } from './homeView';
 
@@ -30,7 +30,7 @@ export function describeMealTime(menu: Menu, timestamp: number, now: number): st
   const today = getLocalDate(now);
   if (menu.mealDate > today) return 'For tomorrow';
   const date = getLocalDate(timestamp);
-  const time = formatTime(timestamp, getUtcOffsetMinutes(timestamp));
+  const time = formatLocalTime(timestamp);
   if (date === today) return time;
   return `${date === addDays(today, -1) ? 'Yesterday' : formatWeekday(date)}, ${time}`;
 }

@@ -1,4 +1,5 @@
 import type { Food } from '@child-meal-menu/contracts/food';
+import { compareFoodNames } from '../foods/compareFoodNames';
 import type { Offer } from '../journal/offers';
 import type { Plate } from '../journal/plate';
 
@@ -27,15 +28,9 @@ export interface FoodCounts extends Counts {
   food: Food;
 }
 
-const NAME_COLLATOR = new Intl.Collator();
-
 export function countOffer(counts: Counts, isChosen: boolean): void {
   counts.offeredCount += 1;
   if (isChosen) counts.chosenCount += 1;
-}
-
-export function compareFoodNames(food: Food, other: Food): number {
-  return NAME_COLLATOR.compare(food.name, other.name);
 }
 
 /** Orders foods by most chosen, then by most offered, then by name. */

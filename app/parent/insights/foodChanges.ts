@@ -1,5 +1,6 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import { compareFoodNames, type Aggregator, type Meal } from './counts';
+import { compareFoodNames } from '../foods/compareFoodNames';
+import { type Aggregator, type Meal } from './counts';
 
 /** Both lists of changes look this many days before the range. */
 export const LOOKBACK_DAY_COUNT = 90;

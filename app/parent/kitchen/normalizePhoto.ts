@@ -3,13 +3,8 @@ import {
   MAX_PHOTO_PIXELS,
   PHOTO_SIZE_PX,
 } from '@child-meal-menu/contracts/images';
-import {
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia';
+import { renderJpeg } from '../renderJpeg';
 
 const JPEG_QUALITY = 85;
 
@@ -37,21 +32,16 @@ function encodeScaledJpeg(image: SkImage): Uint8Array {
   const scale = Math.min(1, PHOTO_SIZE_PX / Math.max(image.width(), image.height()));
   const width = Math.max(1, Math.round(image.width() * scale));
   const height = Math.max(1, Math.round(image.height() * scale));
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Cannot allocate a surface of ${width} x ${height} px`);
-  try {
-    const canvas = surface.getCanvas();
-    // JPEG has no alpha channel, so transparent pixels would turn black.
-    canvas.clear(Skia.Color('white'));
-    canvas.drawImageRectOptions(
-      image,
-      Skia.XYWHRect(0, 0, image.width(), image.height()),
-      Skia.XYWHRect(0, 0, width, height),
-      FilterMode.Linear,
-      MipmapMode.Linear,
-    );
-    return surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
-  } finally {
-    surface.dispose();
-  }
+  return renderJpeg(
+    { width, height, backgroundColor: 'white', quality: JPEG_QUALITY },
+    (canvas) => {
+      canvas.drawImageRectOptions(
+        image,
+        Skia.XYWHRect(0, 0, image.width(), image.height()),
+        Skia.XYWHRect(0, 0, width, height),
+        FilterMode.Linear,
+        MipmapMode.Linear,
+      );
+    },
+  );
 }

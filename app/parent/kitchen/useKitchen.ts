@@ -1,12 +1,11 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import { useMemo } from 'react';
 import { useRecords } from '../../storage/hooks';
+import { compareFoodNames } from '../foods/compareFoodNames';
 import { useParentClient } from '../ParentClientContext';
 import { useAccess } from '../subscription/useAccess';
 import { KITCHEN_ITEMS, type KitchenItem } from './kitchenItems';
 import { getLockedFoodIds } from './kitchenLimit';
-
-const NAME_COLLATOR = new Intl.Collator();
 
 export interface Kitchen {
   /** Sorted by name, with the locked foods last. */
@@ -23,9 +22,7 @@ export function useKitchen(): Kitchen {
 
 function buildKitchen(items: readonly KitchenItem[], kitchenLimit: number): Kitchen {
   const lockedFoodIds = getLockedFoodIds(items, kitchenLimit);
-  const sortedFoods = items
-    .map((item) => item.food)
-    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  const sortedFoods = items.map((item) => item.food).sort(compareFoodNames);
   return {
     foods: moveToEnd(sortedFoods, (food) => lockedFoodIds.has(food.id)),
     itemsById: new Map(items.map((item) => [item.id, item])),

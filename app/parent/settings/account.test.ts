@@ -89,16 +89,15 @@ test('a removed phone that tries to delete the account keeps its plates', async 
   expect(await readSignedOutState(family)).toEqual({ reason: 'revoked', plateCount: 1 });
 });
 
-test('after a sign-out, only the same parent sees the plates', async () => {
+test.each([
+  ['other@example.com', 0],
+  ['parent@example.com', 1],
+])('after a sign-out, the plate count of %s is %i', async (email, expectedCount) => {
   const family = await createTestFamily(ONE_PLATE);
+
   await signOut(family.parent);
 
-  const otherParent = await signInAs(family, 'other@example.com');
-  expect(countPlates(otherParent.store)).toBe(0);
-  await signOut(otherParent);
-
-  const sameParent = await signInAs(family, family.parent.email);
-  expect(countPlates(sameParent.store)).toBe(1);
+  expect(countPlates((await signInAs(family, email)).store)).toBe(expectedCount);
 });
 
 test('the sign-out warning names a queued Send', async () => {

@@ -1,5 +1,5 @@
+import { buildSelections } from '../../../dev/demo/buildSelections';
 import { chooseFoods, syncClients } from '../../../dev/demo/setUpFamily';
-import { buildSelections } from '../../../test/builders';
 import { DINNER, readChosenFoodIds, readPlates } from '../../../test/meals';
 import { drainPushes } from '../../../test/server/jobs';
 import { waitUntil } from '../../../test/server/waitUntil';

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  buildChoice,
-  buildFood,
-  buildMenu,
-  buildSection,
-  buildSelections,
-} from '../../../test/builders';
+import { buildSelections } from '../../../dev/demo/buildSelections';
+import { buildChoice, buildFood, buildMenu, buildSection } from '../../../test/builders';
 import { createFamily, createPairedFamily, signIn } from '../../../test/server/families';
 import { startTestServer, type TestServer } from '../../../test/server/startTestServer';
 

@@ -1,5 +1,5 @@
 import { getPhotoIds } from '@child-meal-menu/contracts/food';
-import type { Menu } from '@child-meal-menu/contracts/menu';
+import { getMenuFoods, type Menu } from '@child-meal-menu/contracts/menu';
 import { MAX_TIMESTAMP_MS } from '@child-meal-menu/contracts/primitives';
 import type { SendMenuRequest } from '@child-meal-menu/contracts/sentMenu';
 import { sql } from 'kysely';
@@ -18,7 +18,7 @@ export async function sendMenu(
   request: SendMenuRequest,
 ): Promise<number> {
   const { sequenceNumber, menu } = request;
-  const photoIds = getPhotoIds(menu.sections.flatMap((section) => section.foods));
+  const photoIds = getPhotoIds(getMenuFoods(menu));
   const isNewest = await cancelReplacedMenu(write, deviceId, request);
   const insertedRow = await write.transaction
     .insertInto('menus')

@@ -5,8 +5,8 @@ import type { DeviceResources } from '../../../sync/syncEngine';
 import { LIGHT_THEME } from '../../../ui/theme';
 import { createStepCounter, type ProgressListener } from '../../backup/progress';
 import type { Insights } from '../../insights/computeInsights';
+import { renderJpeg } from '../../renderJpeg';
 import { getPlateFoods } from '../plateFoods';
-import { renderJpeg } from './renderJpeg';
 
 const TILE_SIZE_PX = 80;
 const PLATE_FOOD_SIZE_PX = 144;

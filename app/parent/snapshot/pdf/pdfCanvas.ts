@@ -34,7 +34,10 @@ export interface PdfCanvas {
   addPage(): void;
   drawPath(svgPath: string, options: PathOptions): void;
   drawRect(rect: Rect, fill: string, radius?: number): void;
-  /** With isWhiteTransparent, what is under the image shows through its white pixels. */
+  /**
+   * A JPEG is embedded as it is, whereas a PNG would be decoded and compressed again in JavaScript.
+   * With isWhiteTransparent, what is under the image shows through its white pixels.
+   */
   drawJpeg(jpeg: Uint8Array, rect: Rect, options?: { isWhiteTransparent: boolean }): void;
   /** Embedding is asynchronous, so images are put on their pages here, each embedded once. */
   flushImages(): Promise<void>;

@@ -7,7 +7,7 @@ import {
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 import { LIGHT_THEME } from '../../../ui/theme';
-import { renderJpeg } from './renderJpeg';
+import { renderJpeg } from '../../renderJpeg';
 import { isRightToLeft } from './textRuns';
 import type { FontWeight, TextStyle } from './textStyles';
 

@@ -7,7 +7,7 @@ interface JpegOptions {
   quality: number;
 }
 
-/** A PDF embeds a JPEG as it is, whereas a PNG would be decoded and compressed again in JavaScript. */
+/** Encodes what drawContent draws. JPEG has no alpha channel, so backgroundColor fills the rest. */
 export function renderJpeg(
   { width, height, backgroundColor, quality }: JpegOptions,
   drawContent: (canvas: SkCanvas) => void,
