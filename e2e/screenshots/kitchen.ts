@@ -77,8 +77,14 @@ test('library', async ({ openDevice }) => {
   await openTab(phone, 'Kitchen');
   await getButton(phone, 'Add from library').tap();
   await captureScreen(phone, 'library');
+  await phone.page.getByRole('searchbox').fill('berries');
+  await captureScreen(phone, 'library-search');
   await phone.page.getByRole('searchbox').fill('pierogi casserole');
   await captureScreen(phone, 'library-no-match');
+  await getButton(phone, 'Create “pierogi casserole”').tap();
+  await getButton(phone, 'Add to kitchen').tap();
+  await getButton(phone, 'Add more foods').waitFor();
+  await captureScreen(phone, 'library-own-food');
 });
 
 test('custom food', async ({ openDevice }) => {
@@ -93,6 +99,9 @@ test('custom food', async ({ openDevice }) => {
   await captureScreen(phone, 'form-denied');
   await getButton(phone, 'Library').tap();
   await captureScreen(phone, 'form-library-picture');
+  await phone.page.getByRole('searchbox', { name: 'Search pictures' }).fill('kugel');
+  await captureScreen(phone, 'form-library-picture-no-match');
+  await getButton(phone, 'Show all pictures').tap();
   await getButton(phone, 'Toast').tap();
   await getTile(phone, 'Savory').tap();
   await getTile(phone, 'Many colors').tap();
@@ -131,12 +140,22 @@ test('food picker', async ({ openDevice }) => {
   await captureScreen(phone, 'food-picker');
 });
 
+test('food picker with an empty kitchen', async ({ openDevice }) => {
+  const phone = await openDevice('phone');
+  await openTab(phone, 'Menus');
+  await getButton(phone, 'New menu').first().tap();
+  await getButton(phone, 'Add foods to Main').tap();
+  await captureScreen(phone, 'food-picker-empty');
+});
+
 test('starting foods', async ({ openDevice }) => {
   const phone = await openDevice('phone', { setupStep: 'startingFoods' });
   await captureScreen(phone, 'starting-foods');
   await getTile(phone, 'Chicken nuggets').tap();
   await getTile(phone, 'Apple slices').tap();
   await captureScreen(phone, 'starting-foods-picked');
+  await phone.setTextSizePercent(200);
+  await captureScreen(phone, 'large-starting-foods');
 });
 
 test('longest names at 200% text', async ({ openDevice }) => {
@@ -155,4 +174,14 @@ test('longest names at 200% text', async ({ openDevice }) => {
   await captureScreen(phone, 'large-food-sheet');
   await phone.page.getByRole('button', { name: 'Edit food' }).tap();
   await captureScreen(phone, 'large-form');
+});
+
+test('library at 200% text', async ({ openDevice }) => {
+  const phone = await openDevice('phone');
+  await phone.setTextSizePercent(200);
+  await openTab(phone, 'Kitchen');
+  await getButton(phone, 'Add from library').tap();
+  await phone.page.getByRole('searchbox').fill('berries');
+  await getTile(phone, 'Strawberries').tap();
+  await captureScreen(phone, 'large-library');
 });

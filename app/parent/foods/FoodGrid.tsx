@@ -1,16 +1,16 @@
 import type { Food } from '@child-meal-menu/contracts/food';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { SPACING } from '../../ui/theme';
-import { useContentWidth } from '../../ui/useContentWidth';
 import type { FoodQuery } from './foodSearch';
+import { TILE_GAP, useTileColumns } from './useTileColumns';
 
-/** Fits the longest word of a library name at the default text size. */
-const MIN_COLUMN_WIDTH = 104;
-const MIN_COLUMN_COUNT = 2;
-const CELL_PADDING = 5;
+/** Gives every phone three columns at the default text size. */
+const MAX_TILE_SIZE = 130;
+const CELL_PADDING = TILE_GAP / 2;
 
 /** A food, or the text of a heading that spans the grid. */
 export type GridItem = Food | string;
@@ -20,7 +20,7 @@ interface Props {
   /** The grid scrolls to its top when this changes. */
   query: FoodQuery;
   /** Cells are recycled, so a tile must keep no state that belongs to one food. */
-  renderTile(food: Food): ReactElement;
+  renderTile(food: Food, size: number): ReactElement;
   /** Scrolls with the grid. */
   header?: ReactNode;
   emptyState: ReactNode;
@@ -29,8 +29,8 @@ interface Props {
 /** A virtualized grid for a Screen with the list layout. Larger text gets fewer columns. */
 export function FoodGrid({ items, query, renderTile, header, emptyState }: Props): ReactElement {
   const listRef = useRef<FlashListRef<GridItem>>(null);
-  const columnWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(useContentWidth() / columnWidth));
+  const { columnCount, tileSize } = useTileColumns(MAX_TILE_SIZE);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -48,7 +48,7 @@ export function FoodGrid({ items, query, renderTile, header, emptyState }: Props
       }}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          {typeof item === 'string' ? <SectionHeading title={item} /> : renderTile(item)}
+          {typeof item === 'string' ? <SectionHeading title={item} /> : renderTile(item, tileSize)}
         </View>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -6,6 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { FoodPicture } from '../../ui/FoodPicture';
 import { ListRow } from '../../ui/ListRow';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { ColorSwatch } from './ColorSwatch';
 import type { Tag, TagGroup } from './tagGroups';
 import { TAG_DEFINITIONS, TAG_LABELS } from './tagLabels';
@@ -67,6 +68,7 @@ export function TagOptions({ group, selectedTags, onToggle }: Props): ReactEleme
 }
 
 function ExamplePicture({ tag }: { tag: Tag }): ReactElement | null {
+  const isLargeText = useIsLargeText();
   const foodId = EXAMPLE_FOOD_IDS[tag];
-  return foodId ? <FoodPicture food={getLibraryFood(foodId)} size={48} /> : null;
+  return foodId && !isLargeText ? <FoodPicture food={getLibraryFood(foodId)} size={48} /> : null;
 }

@@ -39,6 +39,7 @@ export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): 
   const save = useAction(async (override: FoodOverride) => {
     if (!isNewFood) {
       await saveFoodOverride(client.store, food.id, override);
+      showBanner({ message: `${override.name} saved` });
       guard.leaveScreen();
     } else if ((await addKitchenFood(client, { id: food.id, ...override })) === 'added') {
       showBanner({ message: `${override.name} added to your kitchen` });

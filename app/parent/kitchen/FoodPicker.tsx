@@ -1,6 +1,7 @@
 import { MAX_SECTION_FOOD_COUNT } from '@child-meal-menu/contracts/menu';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { toggleFood } from '../../selection/toggleFood';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -10,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { useBanner } from '../../ui/useBanner';
 import { useFoodSearch } from '../foods/useFoodSearch';
+import { useIsKeyboardOpen } from '../onboarding/useIsKeyboardOpen';
 import { FREE_KITCHEN_LIMIT } from '../subscription/access';
 import { KitchenGrid } from './KitchenGrid';
 import { getAvailabilityProps, moveToEnd, useKitchen } from './useKitchen';
@@ -28,6 +30,7 @@ interface Props {
 export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): ReactElement {
   const showBanner = useBanner();
   const kitchen = useKitchen();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const [initialItems] = useState(kitchen.itemsById);
   const newFoodsFirst = useMemo(
     () => moveToEnd(kitchen.foods, (food) => initialItems.has(food.id)),
@@ -53,7 +56,15 @@ export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): 
       <NavigationHeader
         title={sectionName}
         onBack={onClose}
-        trailing={<Badge label={`${pickedIds.length}/${MAX_SECTION_FOOD_COUNT}`} />}
+        trailing={
+          <View
+            accessible
+            role="group"
+            aria-label={`${pickedIds.length} of ${MAX_SECTION_FOOD_COUNT} foods in this section`}
+          >
+            <Badge label={`${pickedIds.length}/${MAX_SECTION_FOOD_COUNT}`} />
+          </View>
+        }
       />
       {kitchen.foods.length > 0 && (
         <SearchField
@@ -64,16 +75,23 @@ export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): 
       )}
     </>
   );
-  const footer = kitchen.foods.length > 0 && <Button label="Done" onPress={onClose} />;
+  const footer = kitchen.foods.length > 0 && !isKeyboardOpen && (
+    <Button
+      label="Done"
+      variant={search.results.length > 0 ? 'primary' : 'secondary'}
+      onPress={onClose}
+    />
+  );
   return (
     <Screen layout="list" header={header} footer={footer}>
       <KitchenGrid
         kitchen={kitchen}
         search={search}
         isAddPrimary={false}
-        renderTile={(food) => (
+        renderTile={(food, size) => (
           <FoodTile
             food={food}
+            size={size}
             {...getAvailabilityProps(kitchen, food.id)}
             isSelected={pickedIds.includes(food.id)}
             onPress={() => togglePick(food.id)}

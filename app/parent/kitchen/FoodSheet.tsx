@@ -12,6 +12,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { getFoodTags } from '../foods/tagGroups';
 import { TAG_LABELS } from '../foods/tagLabels';
 import { useParentNavigation } from '../navigation/routes';
@@ -39,8 +40,9 @@ export function FoodSheet({ item, ...props }: Props): ReactElement {
 
 function FoodSummary({ item: { food, isOutOfStock } }: { item: KitchenItem }): ReactElement {
   const tagLabels = getFoodTags(food).map((tag) => TAG_LABELS[tag]);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isLargeText && styles.row]}>
       <FoodPicture food={food} size={96} isMuted={isOutOfStock} />
       <View style={styles.description}>
         {food.servingNote !== '' && <Text variant="label">{food.servingNote}</Text>}
@@ -102,6 +104,7 @@ function FoodActions({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  description: { flex: 1, gap: SPACING.xs },
+  summary: { gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  description: { flexShrink: 1, gap: SPACING.xs },
 });

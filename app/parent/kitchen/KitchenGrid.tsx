@@ -16,7 +16,7 @@ interface Props {
   search: FoodSearch;
   /** Whether adding a food is the main action of the screen. */
   isAddPrimary: boolean;
-  renderTile(food: Food): ReactElement;
+  renderTile(food: Food, size: number): ReactElement;
 }
 
 /** The kitchen's foods with their filters and the ways to add more. */

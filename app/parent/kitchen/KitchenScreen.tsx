@@ -21,11 +21,12 @@ export function KitchenScreen(): ReactElement {
   const removal = useFoodRemoval();
   const [openFoodId, setOpenFoodId] = useState<string | null>(null);
 
-  function renderTile(food: Food): ReactElement {
+  function renderTile(food: Food, size: number): ReactElement {
     return (
       <SwipeToRemove onRemove={() => removal.requestRemoval(food.id)}>
         <FoodTile
           food={food}
+          size={size}
           {...getAvailabilityProps(kitchen, food.id)}
           accessibilityActions={TILE_ACTIONS}
           onAccessibilityAction={() => removal.requestRemoval(food.id)}

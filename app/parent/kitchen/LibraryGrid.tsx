@@ -21,7 +21,9 @@ export function LibraryGrid({ search, header }: Props): ReactElement {
         query={search.query}
         header={header}
         emptyState={<NoMatchingFoods search={search} />}
-        renderTile={(food) => <LibraryTile food={food} onRemove={removal.requestRemoval} />}
+        renderTile={(food, size) => (
+          <LibraryTile food={food} size={size} onRemove={removal.requestRemoval} />
+        )}
       />
       {removal.sheet}
     </>

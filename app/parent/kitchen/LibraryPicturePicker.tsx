@@ -1,8 +1,10 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FadeIn } from '../../ui/FadeIn';
 import { FoodTile } from '../../ui/FoodTile';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Overlay } from '../../ui/Overlay';
@@ -29,7 +31,7 @@ export function LibraryPicturePicker({ onPick, onClose }: Props): ReactElement {
         value={search.query.text}
         onChangeText={search.setText}
       />
-      <CategoryChips value={search.category} onChange={search.setCategory} />
+      <CategoryChips search={search} />
     </>
   );
   const emptyState = (
@@ -39,14 +41,24 @@ export function LibraryPicturePicker({ onPick, onClose }: Props): ReactElement {
   );
   return (
     <Overlay label={TITLE} onRequestClose={onClose}>
-      <Screen layout="list" header={header}>
-        <FoodGrid
-          items={search.gridItems}
-          query={search.query}
-          emptyState={emptyState}
-          renderTile={(food) => <FoodTile food={food} onPress={() => onPick(food)} />}
-        />
-      </Screen>
+      <FadeIn style={styles.fill}>
+        <View onAccessibilityEscape={onClose} style={styles.fill}>
+          <Screen layout="list" header={header}>
+            <FoodGrid
+              items={search.gridItems}
+              query={search.query}
+              emptyState={emptyState}
+              renderTile={(food, size) => (
+                <FoodTile food={food} size={size} onPress={() => onPick(food)} />
+              )}
+            />
+          </Screen>
+        </View>
+      </FadeIn>
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -63,3 +63,13 @@ test('a subscriber adds food 21', async () => {
 
   expect(await screen.findByText('21 foods')).toBeOnTheScreen();
 });
+
+test('a food created from a search is then reported as in the kitchen', async () => {
+  await renderLibrary();
+  await enterText('Search the library', 'kugel');
+  await pressButton('Create “kugel”');
+
+  await pressButton('Add to kitchen');
+
+  expect(await screen.findByRole('heading', { name: 'It’s in your kitchen' })).toBeOnTheScreen();
+});

@@ -10,11 +10,12 @@ import { KITCHEN_ITEMS } from './kitchenItems';
 
 interface Props {
   food: Food;
+  size: number;
   onRemove(foodId: string): void;
 }
 
 /** A checkbox for whether a library food is in the kitchen. */
-export function LibraryTile({ food, onRemove }: Props): ReactElement {
+export function LibraryTile({ food, size, onRemove }: Props): ReactElement {
   const client = useParentClient();
   const navigation = useParentNavigation();
   const isInKitchen = useRecords(client.store, KITCHEN_ITEMS).some((item) => item.id === food.id);
@@ -25,6 +26,7 @@ export function LibraryTile({ food, onRemove }: Props): ReactElement {
   return (
     <FoodTile
       food={food}
+      size={size}
       isSelected={isInKitchen}
       onPress={isInKitchen ? () => onRemove(food.id) : add.run}
     />

@@ -6,10 +6,10 @@ import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
+import { Card } from '../../ui/Card';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
 import { useParentClient } from '../ParentClientContext';
@@ -20,6 +20,9 @@ import { PicturePreview } from './PicturePreview';
 import { PictureSourceButton } from './PictureSourceButton';
 import { TileColorOptions } from './TileColorOptions';
 
+/** Fits two labels at the default text size. With less room, the sources go under the preview. */
+const MIN_SOURCES_WIDTH = 120;
+
 type Picture = Pick<Food, 'image' | 'tileColor'>;
 
 interface Props {
@@ -29,6 +32,7 @@ interface Props {
 
 export function PictureField({ food, onChange }: Props): ReactElement {
   const client = useParentClient();
+  const { fontScale } = useWindowDimensions();
   const [failedImport, setFailedImport] = useState<FailedImport | null>(null);
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
   const libraryFood = findLibraryEntry(food.id)?.food;
@@ -52,9 +56,29 @@ export function PictureField({ food, onChange }: Props): ReactElement {
   }, 'That photo couldn’t be added. Please try again.');
 
   return (
-    <View style={styles.field}>
-      <View style={styles.preview}>
-        <PicturePreview food={food} isBusy={addPhoto.isBusy} />
+    <>
+      <Card>
+        <View style={styles.row}>
+          <PicturePreview food={food} isBusy={addPhoto.isBusy} />
+          <View style={[styles.sources, { flexBasis: MIN_SOURCES_WIDTH * fontScale }]}>
+            <PictureSourceButton
+              label="Camera"
+              icon={Camera}
+              onPress={() => addPhoto.run('camera')}
+            />
+            <PictureSourceButton
+              label="Photos"
+              icon={Images}
+              onPress={() => addPhoto.run('gallery')}
+            />
+            <PictureSourceButton label="Library" icon={LayoutGrid} onPress={openLibrary} />
+            <PictureSourceButton
+              label="Initials"
+              icon={CaseUpper}
+              onPress={() => setPicture({ image: { type: 'initials' } })}
+            />
+          </View>
+        </View>
         {food.image.type === 'initials' && (
           <TileColorOptions
             value={food.tileColor}
@@ -62,34 +86,34 @@ export function PictureField({ food, onChange }: Props): ReactElement {
           />
         )}
         {libraryFood && !hasOriginalPicture && (
-          <Button
-            label="Use the original picture"
-            icon={RotateCcw}
-            variant="text"
-            isCompact
-            onPress={() => setPicture(libraryFood)}
-          />
+          <View style={styles.reset}>
+            <Button
+              label="Use the original picture"
+              icon={RotateCcw}
+              variant="text"
+              isCompact
+              onPress={() => setPicture(libraryFood)}
+            />
+          </View>
         )}
-      </View>
-      <ButtonRow>
-        <PictureSourceButton label="Camera" icon={Camera} onPress={() => addPhoto.run('camera')} />
-        <PictureSourceButton label="Photos" icon={Images} onPress={() => addPhoto.run('gallery')} />
-        <PictureSourceButton label="Library" icon={LayoutGrid} onPress={openLibrary} />
-        <PictureSourceButton
-          label="Initials"
-          icon={CaseUpper}
-          onPress={() => setPicture({ image: { type: 'initials' } })}
-        />
-      </ButtonRow>
+      </Card>
       {failedImport && <PhotoFailureNotice {...failedImport} />}
       {isLibraryOpen && (
         <LibraryPicturePicker onPick={setPicture} onClose={() => setIsLibraryOpen(false)} />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.md },
-  preview: { alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  sources: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACING.sm,
+  },
+  reset: { marginVertical: -SPACING.sm },
 });

@@ -5,8 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FoodPicture } from '../../ui/FoodPicture';
 import { Icon } from '../../ui/Icon';
 import { RADII, useTheme } from '../../ui/theme';
+import { useContentWidth } from '../../ui/useContentWidth';
 
-const PREVIEW_SIZE = 144;
+const CONTENT_WIDTH_RATIO = 0.4;
 
 const IMAGE_LABELS: Record<FoodImage['type'], string> = {
   photo: 'Picture: your photo',
@@ -16,13 +17,14 @@ const IMAGE_LABELS: Record<FoodImage['type'], string> = {
 
 export function PicturePreview({ food, isBusy }: { food: Food; isBusy: boolean }): ReactElement {
   const { colors, tileColors } = useTheme();
+  const size = Math.round(useContentWidth() * CONTENT_WIDTH_RATIO);
 
   function renderContent(): ReactElement {
     if (isBusy) return <ActivityIndicator aria-hidden color={colors.accent} />;
     if (food.image.type === 'initials' && food.name.trim() === '') {
       return <Icon icon={Utensils} size={48} color="textSecondary" strokeWidth={1.6} />;
     }
-    return <FoodPicture food={food} size={PREVIEW_SIZE} />;
+    return <FoodPicture food={food} size={size} />;
   }
 
   return (
@@ -31,7 +33,10 @@ export function PicturePreview({ food, isBusy }: { food: Food; isBusy: boolean }
       role="img"
       aria-label={IMAGE_LABELS[food.image.type]}
       aria-busy={isBusy}
-      style={[styles.tile, { backgroundColor: tileColors[food.tileColor] }]}
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: tileColors[food.tileColor] },
+      ]}
     >
       {renderContent()}
     </View>
@@ -40,8 +45,6 @@ export function PicturePreview({ food, isBusy }: { food: Food; isBusy: boolean }
 
 const styles = StyleSheet.create({
   tile: {
-    width: PREVIEW_SIZE,
-    height: PREVIEW_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.card,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
   onPress(): void;
 }
 
-/** A button with its icon above its label, so that four fit in a row. */
+/** A button with its icon above its label, for a wrapping row that holds two to a line. */
 export function PictureSourceButton({ label, icon, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   return (
@@ -29,12 +29,13 @@ export function PictureSourceButton({ label, icon, onPress }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: 64,
-    minHeight: 64,
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },
 });

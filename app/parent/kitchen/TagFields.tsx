@@ -1,8 +1,9 @@
 import type { FoodTags } from '@child-meal-menu/contracts/tags';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 import { getGroupTags, TAG_GROUPS } from '../foods/tagGroups';
 import { TagOptions } from '../foods/TagOptions';
 import { toggleFoodTag } from './foodOverride';
@@ -21,7 +22,17 @@ export function TagFields({ tags, onChange }: Props): ReactElement {
       </View>
       {TAG_GROUPS.map((group) => (
         <Fragment key={group.id}>
-          <SectionHeading title={group.label} isSubtle />
+          <View style={styles.groupHeading}>
+            <SectionHeading
+              title={group.label}
+              isSubtle
+              trailing={
+                <Text variant="caption" color="textSecondary">
+                  {Array.isArray(tags[group.id]) ? 'Any that fit' : 'One only'}
+                </Text>
+              }
+            />
+          </View>
           <TagOptions
             group={group}
             selectedTags={getGroupTags(tags, group.id)}
@@ -32,3 +43,7 @@ export function TagFields({ tags, onChange }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  groupHeading: { paddingTop: SPACING.sm },
+});

@@ -41,8 +41,8 @@ export function TileColorOptions({ value, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center' },
-  target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: SPACING.xs },
+  row: { flexDirection: 'row', margin: -SPACING.xs },
+  target: { flex: 1, height: MIN_TARGET_SIZE, padding: SPACING.xs },
   swatch: {
     flex: 1,
     alignItems: 'center',

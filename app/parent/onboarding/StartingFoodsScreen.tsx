@@ -13,30 +13,34 @@ import { LibraryGrid } from '../kitchen/LibraryGrid';
 import { useLibrarySearch } from '../kitchen/useLibrarySearch';
 import { useParentClient } from '../ParentClientContext';
 import { SETUP_STEP } from './setupStep';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 /** Each pick goes into the kitchen at once, so that a restart during the first run keeps it. */
 export function StartingFoodsScreen(): ReactElement {
   const { store } = useParentClient();
   const hasFoods = useRecords(store, KITCHEN_ITEMS).length > 0;
   const search = useLibrarySearch('everyday');
+  const isKeyboardOpen = useIsKeyboardOpen();
   const completeSetup = useAction(() =>
     store.write((transaction) => transaction.setValue(SETUP_STEP, 'complete')),
   );
 
   const gridHeader = (
     <>
-      <Text color="textSecondary">
-        Tap the foods you have at home. You can change them any time.
-      </Text>
+      {!isKeyboardOpen && (
+        <Text color="textSecondary">
+          Tap the foods you have at home. You can change them any time.
+        </Text>
+      )}
       <SearchField
         label="Search the library"
         value={search.query.text}
         onChangeText={search.setText}
       />
-      <CategoryChips value={search.category} onChange={search.setCategory} />
+      <CategoryChips search={search} />
     </>
   );
-  const footer = (
+  const footer = !isKeyboardOpen && (
     <Button
       label={hasFoods ? 'Continue' : 'Skip for now'}
       variant={hasFoods ? 'primary' : 'secondary'}
