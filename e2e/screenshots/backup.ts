@@ -43,6 +43,8 @@ test('saving', async ({ openDevice }) => {
 test('restoring', async ({ openDevice }) => {
   const phone = await openDevice('phone', { nickname: 'Sammy', subscription: 'active' });
   await openSettingsRow(phone, 'Backup');
+  await captureScreen(phone, 'new-phone');
+
   await pickBackup(phone, BACKUP_BYTES.subarray(0, 500));
   await phone.page.getByText(/^This file is incomplete/).waitFor();
   await captureScreen(phone, 'restore-failed');

@@ -91,6 +91,14 @@ test('plate with nothing chosen', async ({ openDevice }) => {
   await captureScreen(phone, 'plate-nothing-chosen');
 });
 
+test('plate whose chosen foods all ran out', async ({ openDevice }) => {
+  const plates = [{ ...DINNER, unavailableFoodIds: DINNER.chosenFoodIds }];
+  const phone = await openTab(openDevice, 'History', { subscription: 'active', plates });
+  await captureScreen(phone, 'history-ran-out');
+  await pressButton(phone, /^Dinner, 5:19/);
+  await captureScreen(phone, 'plate-ran-out');
+});
+
 test('insights', async ({ openDevice }) => {
   const phone = await openTab(openDevice, 'Insights', DEMO_FAMILY);
   await phone.page.getByRole('button', { name: 'Create Snapshot' }).waitFor();
@@ -98,8 +106,15 @@ test('insights', async ({ openDevice }) => {
   await pressButton(phone, /^Crunchy/);
   await captureScreen(phone, 'insights-tag-foods');
   await pressButton(phone, 'Close');
+  await pressButton(phone, 'All foods');
+  await captureScreen(phone, 'insights-all-foods');
+  await pressButton(phone, 'Close');
   await scrollToHeading(phone, 'Newly chosen');
   await captureScreen(phone, 'insights-changes');
+  await phone.page.getByRole('radio', { name: '7 days' }).click();
+  await phone.page.getByText('Too few weeks to compare').waitFor();
+  await scrollToHeading(phone, 'Chosen most often');
+  await captureScreen(phone, 'insights-too-few-weeks');
 });
 
 test('insights over weeks', async ({ openDevice }) => {

@@ -41,6 +41,16 @@ test('creating and locked', async ({ openDevice }) => {
   await captureScreen(phone, 'locked');
 });
 
+test('dates with no plates', async ({ openDevice }) => {
+  const phone = await openDevice('phone', DEMO_FAMILY);
+  await openSnapshot(phone);
+  await phone.page.getByRole('button', { name: /^To / }).tap();
+  await phone.page.getByRole('dialog').getByLabel('To').fill('2026-01-05');
+  await getButton(phone, 'OK').tap();
+  await phone.page.getByText(/^No plates/).waitFor();
+  await captureScreen(phone, 'no-plates');
+});
+
 test('longest text', async ({ openDevice }) => {
   const phone = await openDevice('phone', { ...DEMO_FAMILY, nickname: LONG_TEXT_SETUP.nickname });
   await openSnapshot(phone);

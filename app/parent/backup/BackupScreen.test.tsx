@@ -110,7 +110,7 @@ test('declining a backup with another nickname adds nothing', async () => {
   await pressButton('Cancel');
 
   await screen.findByRole('button', { name: 'Restore' });
-  expect(screen.getByText('0 plates · 0 foods · 0 saved menus')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to save yet')).toBeOnTheScreen();
 });
 
 test('a subscriber shares a CSV', async () => {

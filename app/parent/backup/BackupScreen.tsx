@@ -45,8 +45,9 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   // Only this screen reports the outcome of a task.
   usePreventRemove(isBusy, () => showBanner({ message: 'One moment. This is still working.' }));
 
-  // An empty backup could replace a full one of the same name in the parent's cloud drive.
-  const saveCard = <SaveCard task={save} isDisabled={!hasContent || (isBusy && !save.isBusy)} />;
+  const saveCard = (
+    <SaveCard task={save} hasContent={hasContent} isDisabled={isBusy && !save.isBusy} />
+  );
   return (
     <Screen header={<NavigationHeader title="Backup" onBack={navigation.goBack} />}>
       {!isRestoreFirst && saveCard}

@@ -23,6 +23,7 @@ export function FileTaskButton({
 }: Props): ReactElement {
   const { run, isBusy, percent, errorMessage } = task;
   const progressLabel = percent === null ? busyLabel : `${busyLabel} ${percent}%`;
+  useAnnouncement(isBusy ? busyLabel : null);
   useAnnouncement(errorMessage && `${errorTitle}. ${errorMessage}`);
   return (
     <>

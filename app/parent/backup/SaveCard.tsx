@@ -6,6 +6,7 @@ import { Card } from '../../ui/Card';
 import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { formatFoodCount } from '../foods/foodCount';
 import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
 import { MENU_TEMPLATES } from '../menus/menuTemplates';
@@ -17,12 +18,14 @@ import type { FileTask } from './useFileTask';
 
 interface Props {
   task: FileTask;
+  hasContent: boolean;
   isDisabled: boolean;
 }
 
-export function SaveCard({ task, isDisabled }: Props): ReactElement {
+export function SaveCard({ task, hasContent, isDisabled }: Props): ReactElement {
   const reader = useReader(useParentClient().store);
   const kitchenItems = reader.getRecords(KITCHEN_ITEMS);
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const contents = [
     formatPlateCount(countPlates(reader)),
     formatFoodCount(kitchenItems.length),
@@ -42,7 +45,7 @@ export function SaveCard({ task, isDisabled }: Props): ReactElement {
         </Text>
       </View>
       <Text variant="captionBold" color="accent" align="center">
-        {contents.join(' · ')}
+        {hasContent ? contents.join(separator) : 'Nothing to save yet'}
       </Text>
       <FileTaskButton
         task={task}
@@ -50,7 +53,8 @@ export function SaveCard({ task, isDisabled }: Props): ReactElement {
         busyLabel="Saving…"
         errorTitle="Couldn’t save the backup"
         icon={Share}
-        isDisabled={isDisabled}
+        // An empty backup could replace a full one of the same name in the parent's cloud drive.
+        isDisabled={isDisabled || !hasContent}
       />
       <Text variant="caption" color="textSecondary" align="center">
         One file, with your photos. Put it in your cloud drive, or send it to yourself.

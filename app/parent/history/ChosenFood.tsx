@@ -7,6 +7,7 @@ import { FoodPicture } from '../../ui/FoodPicture';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { CONSUMPTION_LABELS } from '../journal/consumptionLabels';
 import { toggleConsumptionStatus } from '../journal/editPlates';
 import {
@@ -20,6 +21,7 @@ import { useParentClient } from '../ParentClientContext';
 /** A chosen food with its optional consumption status. Pressing the selected status clears it. */
 export function ChosenFood({ plate, food }: { plate: Plate; food: Food }): ReactElement {
   const { store } = useParentClient();
+  const isLargeText = useIsLargeText();
   const toggle = useAction(
     (status: ConsumptionStatus) =>
       toggleConsumptionStatus(store, getPlateKey(plate), food.id, status),
@@ -27,7 +29,7 @@ export function ChosenFood({ plate, food }: { plate: Plate; food: Food }): React
   );
   return (
     <>
-      <View accessible style={styles.row}>
+      <View accessible style={[styles.summary, !isLargeText && styles.row]}>
         <FoodPicture food={food} size={64} />
         <View style={styles.texts}>
           <Text variant="captionBold" color="accent">
@@ -48,6 +50,7 @@ export function ChosenFood({ plate, food }: { plate: Plate; food: Food }): React
             role="checkbox"
             label={CONSUMPTION_LABELS[status]}
             aria-label={`${CONSUMPTION_LABELS[status]}: ${food.name}`}
+            isStretched
             isSelected={plate.consumptionStatuses[food.id] === status}
             onPress={() => toggle.run(status)}
           />
@@ -58,6 +61,7 @@ export function ChosenFood({ plate, food }: { plate: Plate; food: Food }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  texts: { flexShrink: 1, justifyContent: 'center' },
 });

@@ -38,7 +38,7 @@ export const HistoryCard = memo(function HistoryCard({ plate }: { plate: Plate }
       {plate.note !== '' && (
         <View style={[styles.note, { backgroundColor: colors.background }]}>
           <Icon icon={Pencil} size={16} />
-          <Text variant="tileLabel" numberOfLines={3}>
+          <Text numberOfLines={3} style={styles.noteText}>
             {plate.note}
           </Text>
         </View>
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: 12,
   },
+  noteText: { fontSize: 15, lineHeight: 20 },
 });

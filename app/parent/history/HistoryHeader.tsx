@@ -1,4 +1,5 @@
 import { MEAL_SLOTS } from '@child-meal-menu/contracts/menu';
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { TabHeader } from '../../ui/TabHeader';
 import { SPACING } from '../../ui/theme';
+import { useHardwareBack } from '../../ui/useHardwareBack';
 import { SLOT_LABELS } from '../menus/slotLabels';
 import type { PlateFilter } from './plateFilter';
 
@@ -19,6 +21,8 @@ interface Props {
 
 export function HistoryHeader({ filter, onChange }: Props): ReactElement {
   const [isSearchOpen, setIsSearchOpen] = useState(filter.text !== '');
+  const isFocused = useIsFocused();
+  useHardwareBack(isFocused && isSearchOpen ? closeSearch : null);
 
   function closeSearch(): void {
     setIsSearchOpen(false);

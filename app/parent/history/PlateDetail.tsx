@@ -1,42 +1,31 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationHeader } from '../../ui/NavigationHeader';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
 import { deletePlate } from '../journal/editPlates';
-import { getAvailableChosenFoods } from '../journal/offers';
 import { getPlateKey, type Plate } from '../journal/plate';
-import { useToday } from '../journal/useToday';
 import { useParentNavigation } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useParentClient } from '../ParentClientContext';
-import {
-  describeMissingChoice,
-  formatDayHeading,
-  formatPlateTime,
-  getMealName,
-} from './historyText';
+import { getMealName } from './historyText';
 import { NoteField } from './NoteField';
 import { PlateSection } from './PlateSection';
+import { PlateSummary } from './PlateSummary';
 import { usePlateNote } from './usePlateNote';
 
 export function PlateDetail({ plate }: { plate: Plate }): ReactElement {
-  const { menu } = plate;
   const { store } = useParentClient();
   const navigation = useParentNavigation();
-  const today = useToday();
   const showBanner = useBanner();
   const note = usePlateNote(plate);
   const guard = useDiscardGuard(note.error !== null);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const mealName = getMealName(plate);
   const deletion = useAction(async () => {
     await deletePlate(store, getPlateKey(plate));
     setIsDeleteOpen(false);
@@ -58,7 +47,7 @@ export function PlateDetail({ plate }: { plate: Plate }): ReactElement {
 
   const header = (
     <NavigationHeader
-      title={mealName}
+      title={getMealName(plate)}
       onBack={navigation.goBack}
       trailing={
         <IconButton icon={Trash} label="Delete plate" onPress={() => setIsDeleteOpen(true)} />
@@ -67,19 +56,8 @@ export function PlateDetail({ plate }: { plate: Plate }): ReactElement {
   );
   return (
     <Screen header={header} scrollRef={scrollRef}>
-      <View>
-        <Text role="heading" variant="heading">
-          {formatDayHeading(menu.mealDate, today)}
-        </Text>
-        <Text color="textSecondary">
-          {formatPlateTime(plate)}
-          {menu.title !== mealName && ` · ${menu.title}`}
-        </Text>
-      </View>
-      {getAvailableChosenFoods(plate).length === 0 && (
-        <Notice tone="neutral" message={describeMissingChoice(plate)} />
-      )}
-      {menu.sections.map((section) => (
+      <PlateSummary plate={plate} />
+      {plate.menu.sections.map((section) => (
         <PlateSection key={section.id} plate={plate} section={section} />
       ))}
       <NoteField note={note} />

@@ -28,16 +28,14 @@ export function PlateDetailScreen({ navigation, route }: ScreenProps<'PlateDetai
     if (hasFailed) return <JournalError onRetry={retry} />;
     if (plate === undefined) return <LoadingState />;
     return (
-      <EmptyState title="This plate was deleted">
-        <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+      <EmptyState title="This plate was deleted" message="Your other plates are still in History.">
+        <Button label="Back to History" onPress={navigation.goBack} />
       </EmptyState>
     );
   }
 
   if (isSubscribed && plate) return <PlateDetail key={plate.id} plate={plate} />;
   return (
-    <Screen header={<NavigationHeader title="Plate" onBack={navigation.goBack} />}>
-      {renderMessage()}
-    </Screen>
+    <Screen header={<NavigationHeader onBack={navigation.goBack} />}>{renderMessage()}</Screen>
   );
 }

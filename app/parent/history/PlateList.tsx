@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ export function PlateList({ matches, onEndReached }: Props): ReactElement {
   const today = useToday();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => insertMealDates(plates), [plates]);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

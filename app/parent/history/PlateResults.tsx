@@ -5,15 +5,17 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
 import { SPACING } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { JournalError } from '../journal/JournalError';
+import { LoadingOverlay } from '../journal/LoadingOverlay';
 import { useJournalQuery } from '../journal/useJournalQuery';
 import { useParentClient } from '../ParentClientContext';
 import type { PlateFilter } from './plateFilter';
 import { PlateList } from './PlateList';
 import { createPlateSearch } from './plateSearch';
-import { SearchingOverlay } from './SearchingOverlay';
 
 const PAGE_PLATE_COUNT = 20;
+const NO_MATCH_TITLE = 'No matching plates';
 
 interface Props {
   filter: PlateFilter;
@@ -33,6 +35,7 @@ export function PlateResults({ filter, onClearFilter }: Props): ReactElement {
       [searchPlates, minPlateCount],
     ),
   );
+  useAnnouncement(result?.plates.length === 0 ? NO_MATCH_TITLE : null);
 
   function loadNextPage(): void {
     if (result?.filter === filter && result.hasUnreadMonths) {
@@ -55,14 +58,14 @@ export function PlateResults({ filter, onClearFilter }: Props): ReactElement {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
           <EmptyState
             icon={Search}
-            title="No matching plates"
+            title={NO_MATCH_TITLE}
             message="Try another word or another meal."
           >
-            <Button label="Show all plates" variant="secondary" onPress={onClearFilter} />
+            <Button label="Show all plates" onPress={onClearFilter} />
           </EmptyState>
         </ScrollView>
       )}
-      {result.filter !== filter && <SearchingOverlay />}
+      {result.filter !== filter && <LoadingOverlay message="Searching…" />}
     </>
   );
 }

@@ -28,13 +28,13 @@ export function DateField(props: Omit<DatePickerProps, 'onDismiss'>): ReactEleme
         onPress={() => setIsOpen(true)}
         style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
-        <Icon icon={Calendar} size={20} color="accent" />
-        <View style={styles.texts}>
+        <View style={styles.label}>
+          <Icon icon={Calendar} size={14} color="accent" />
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
-          <Text variant="label">{formatMediumDate(date)}</Text>
         </View>
+        <Text variant="label">{formatMediumDate(date)}</Text>
       </Touchable>
       {isOpen && <DatePicker {...props} onSelect={selectDate} onDismiss={() => setIsOpen(false)} />}
     </>
@@ -43,13 +43,10 @@ export function DateField(props: Omit<DatePickerProps, 'onDismiss'>): ReactEleme
 
 const styles = StyleSheet.create({
   field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderWidth: 1.5,
     borderRadius: RADII.control,
   },
-  texts: { flexShrink: 1 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,31 +1,35 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { getRangeEndingOn } from '../../time/dateRange';
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
-import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 import { JournalError } from '../journal/JournalError';
+import { LoadingOverlay } from '../journal/LoadingOverlay';
 import { useJournalQuery } from '../journal/useJournalQuery';
 import { useToday } from '../journal/useToday';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
 import { LockedState } from '../subscription/LockedState';
 import { useAccess } from '../subscription/useAccess';
-import { ChangesSection } from './ChangesSection';
-import { formatCoverage } from './insightsText';
+import { InsightsSections } from './InsightsSections';
 import { loadInsights } from './loadInsights';
-import { MostChosenSection } from './MostChosenSection';
 import { NoPlatesInRange } from './NoPlatesInRange';
 import { RangePicker, type RangeSelection } from './RangePicker';
-import { RatesSection } from './RatesSection';
-import { WeeklySection } from './WeeklySection';
 
 const DEFAULT_DAY_COUNT = 30;
-/** In a shorter window, a fixed button would leave too little room for the charts. */
-const MIN_HEIGHT_WITH_FOOTER = 640;
+const LOADING_MESSAGE = 'Counting plates…';
 
 export function InsightsScreen(): ReactElement {
   const { isSubscribed } = useAccess();
@@ -41,8 +45,7 @@ function UnlockedInsights(): ReactElement {
   const { store } = useParentClient();
   const navigation = useParentNavigation();
   const today = useToday();
-  const { height, fontScale } = useWindowDimensions();
-  const hasFooter = height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [selection, setSelection] = useState<RangeSelection>(DEFAULT_DAY_COUNT);
   const range = useMemo(
     () => (typeof selection === 'number' ? getRangeEndingOn(today, selection) : selection),
@@ -51,39 +54,44 @@ function UnlockedInsights(): ReactElement {
   const query = useJournalQuery(useCallback(() => loadInsights(store, range), [store, range]));
   const insights = query.result;
   const hasPlates = !query.hasFailed && insights !== undefined && insights.plateCount > 0;
-  const snapshotButton = hasPlates && (
-    <Button
-      label="Create Snapshot"
-      icon={FileText}
-      onPress={() => navigation.navigate('Snapshot', range)}
-    />
-  );
+  useScrollToTop(scrollRef);
+
+  function openSnapshot(): void {
+    navigation.navigate('Snapshot', range);
+  }
 
   function renderContent(): ReactElement {
     if (query.hasFailed) return <JournalError onRetry={query.retry} />;
-    if (!insights) return <LoadingState />;
-    if (insights.plateCount === 0) return <NoPlatesInRange />;
+    if (!insights) return <LoadingState message={LOADING_MESSAGE} />;
     return (
-      <>
-        <Text variant="caption" color="textSecondary" aria-live="polite">
-          {insights.range === range ? formatCoverage(insights) : 'Counting plates…'}
-        </Text>
-        <RatesSection rates={insights.rates} />
-        <MostChosenSection foods={insights.foods} />
-        {!hasFooter && snapshotButton}
-        <WeeklySection rates={insights.rates} />
-        <ChangesSection changes={insights} />
-        <Text variant="caption" color="textSecondary" align="center">
-          Chosen does not mean eaten.
-        </Text>
-      </>
+      <View style={styles.results}>
+        {hasPlates ? (
+          <InsightsSections insights={insights} onCreateSnapshot={openSnapshot} />
+        ) : (
+          <NoPlatesInRange />
+        )}
+        {insights.range !== range && <LoadingOverlay message={LOADING_MESSAGE} />}
+      </View>
     );
   }
 
+  const shareButton = hasPlates && (
+    <IconButton icon={Share} label="Share as a Snapshot" onPress={openSnapshot} />
+  );
   return (
-    <Screen header={<TabHeader title="Insights" />} footer={hasFooter && snapshotButton}>
-      <RangePicker selection={selection} range={range} today={today} onChange={setSelection} />
+    <Screen header={<TabHeader title="Insights" trailing={shareButton} />} scrollRef={scrollRef}>
+      <RangePicker selection={selection} range={range} onChange={setSelection} />
       {renderContent()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the screen, so that the overlay also covers shadows and scrolling chips.
+  results: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    marginHorizontal: -SPACING.screen,
+    paddingHorizontal: SPACING.screen,
+  },
+});

@@ -1,23 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { FoodTile } from '../../ui/FoodTile';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { TILE_GAP, useTileColumns } from '../foods/useTileColumns';
 import type { FoodCounts } from './counts';
 import { FoodCountsSheet } from './FoodCountsSheet';
 
-const MAX_TILE_COUNT = 8;
-const TILE_SIZE = 88;
-const MAX_TILE_SCALE = 2;
+/** Gives most phones four tiles at the default text size, and the smallest three. */
+const MAX_TILE_SIZE = 100;
 
 /** foods must be ordered most chosen first. */
 export function MostChosenSection({ foods }: { foods: FoodCounts[] }): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
-  // Tiles grow with the text, so that no word of a name breaks.
-  const tileSize = TILE_SIZE * Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE);
-  const topFoods = foods.filter(({ chosenCount }) => chosenCount > 0).slice(0, MAX_TILE_COUNT);
+  const { columnCount, tileSize } = useTileColumns(MAX_TILE_SIZE);
+  const topFoods = foods.filter(({ chosenCount }) => chosenCount > 0).slice(0, columnCount);
   return (
     <View>
       <SectionHeading
@@ -29,12 +28,7 @@ export function MostChosenSection({ foods }: { foods: FoodCounts[] }): ReactElem
       {topFoods.length === 0 ? (
         <Text color="textSecondary">Nothing was chosen in this range.</Text>
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.tiles}
-        >
+        <View style={styles.tiles}>
           {topFoods.map(({ food, chosenCount }) => (
             <FoodTile
               key={food.id}
@@ -43,7 +37,7 @@ export function MostChosenSection({ foods }: { foods: FoodCounts[] }): ReactElem
               caption={chosenCount === 1 ? '1 time' : `${chosenCount} times`}
             />
           ))}
-        </ScrollView>
+        </View>
       )}
       <FoodCountsSheet
         isOpen={isListOpen}
@@ -57,6 +51,5 @@ export function MostChosenSection({ foods }: { foods: FoodCounts[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SPACING.screen },
-  tiles: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
+  tiles: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: SPACING.xs },
 });

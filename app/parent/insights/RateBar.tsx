@@ -1,36 +1,37 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE, RADII, SPACING, useTheme } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { Counts } from './counts';
 import { describeRate, formatMenuCounts } from './insightsText';
+import { PercentBar } from './PercentBar';
 
 interface Props {
   label: string;
+  /** Shown before label, such as a color swatch. */
+  leading?: ReactNode;
   /** With a null percent, only the counts are shown. */
   rate: Counts & { percent: number | null };
   onPress?: () => void;
 }
 
-export function RateBar({ label, rate, onPress }: Props): ReactElement {
-  const { colors } = useTheme();
+export function RateBar({ label, leading, rate, onPress }: Props): ReactElement {
   const { percent } = rate;
   const accessibleName = `${label}: ${describeRate(rate)}`;
   const content = (
     <>
       <View style={styles.texts}>
-        <Text variant="label">{label}</Text>
+        <View style={styles.label}>
+          {leading}
+          <Text variant="label">{label}</Text>
+        </View>
         <Text variant="caption" color="textSecondary">
           {rate.offeredCount === 0 ? 'Not offered' : formatMenuCounts(rate)}
           {percent !== null && <Text variant="captionBold">{` · ${percent}%`}</Text>}
         </Text>
       </View>
-      {percent !== null && (
-        <View style={[styles.bar, { backgroundColor: colors.accentContainer }]}>
-          <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.chartBar }]} />
-        </View>
-      )}
+      {percent !== null && <PercentBar percent={percent} />}
     </>
   );
   if (!onPress) {
@@ -41,7 +42,12 @@ export function RateBar({ label, rate, onPress }: Props): ReactElement {
     );
   }
   return (
-    <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={accessibleName}
+      accessibilityHint="Lists its foods"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );
@@ -61,5 +67,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  bar: { height: 10, borderRadius: RADII.pill },
+  label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { ColorSwatch } from '../foods/ColorSwatch';
 import { TAG_GROUPS, type Tag, type TagGroup } from '../foods/tagGroups';
 import { TAG_LABELS } from '../foods/tagLabels';
 import { ChartPlaceholder } from './ChartPlaceholder';
@@ -44,6 +45,7 @@ export function RatesSection({ rates }: { rates: TagRates }): ReactElement {
             <RateBar
               key={rate.tag}
               label={TAG_LABELS[rate.tag]}
+              leading={<ColorSwatch tag={rate.tag} />}
               rate={rate}
               onPress={() => setOpenTag(rate.tag)}
             />
@@ -58,7 +60,7 @@ export function RatesSection({ rates }: { rates: TagRates }): ReactElement {
         isOpen={openRate !== undefined}
         title={openRate ? TAG_LABELS[openRate.tag] : ''}
         message={
-          openRate ? `At least one of these foods was chosen on ${formatMenuCounts(openRate)}.` : ''
+          openRate ? `Chosen on ${formatMenuCounts(openRate)} that offered any of these foods.` : ''
         }
         foods={openRate?.foods ?? []}
         onClose={() => setOpenTag(null)}

@@ -10,6 +10,8 @@ import type { TagRate, WeekRate } from './tagRates';
 import { WeeklyPlot } from './WeeklyPlot';
 
 const PLOT_HEIGHT = 150;
+/** Keeps three dates on one line. The list of counts has them at any text size. */
+const MAX_AXIS_FONT_SCALE = 1.3;
 /** Covers 90 days. The list of counts has every week of a longer range. */
 const MAX_DESCRIBED_WEEK_COUNT = 13;
 
@@ -21,9 +23,7 @@ export function WeeklyChart({ rate }: { rate: TagRate }): ReactElement {
       <View style={styles.plotRow}>
         <View style={styles.percentAxis}>
           {['100%', '50%', '0%'].map((label) => (
-            <Text key={label} variant="caption" color="textSecondary">
-              {label}
-            </Text>
+            <AxisLabel key={label} label={label} />
           ))}
         </View>
         <View onLayout={updatePlotSize} style={styles.plot}>
@@ -32,12 +32,23 @@ export function WeeklyChart({ rate }: { rate: TagRate }): ReactElement {
       </View>
       <View style={[styles.dateAxis, { width: plotSize?.width }]}>
         {getDateLabels(rate.weeks).map((label) => (
-          <Text key={label} variant="caption" color="textSecondary" align="center">
-            {label}
-          </Text>
+          <AxisLabel key={label} label={label} />
         ))}
       </View>
     </View>
+  );
+}
+
+function AxisLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+    >
+      {label}
+    </Text>
   );
 }
 

@@ -8,6 +8,7 @@ import { ChipRow } from '../../ui/ChipRow';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { ColorSwatch } from '../foods/ColorSwatch';
 import { TAG_GROUPS, type Tag } from '../foods/tagGroups';
 import { TAG_LABELS } from '../foods/tagLabels';
 import { ChartPlaceholder } from './ChartPlaceholder';
@@ -48,6 +49,7 @@ export function WeeklySection({ rates }: { rates: TagRates }): ReactElement | nu
               key={tag}
               role="radio"
               label={TAG_LABELS[tag]}
+              leading={<ColorSwatch tag={tag} />}
               isSelected={tag === rate.tag}
               onPress={() => setSelectedTag(tag)}
             />
@@ -58,7 +60,7 @@ export function WeeklySection({ rates }: { rates: TagRates }): ReactElement | nu
         <ChartPlaceholder
           icon={ChartLine}
           title="Too few weeks to compare"
-          message={`The chart needs a range with ${MIN_POINT_COUNT} weeks that each offered this on ${MIN_RATE_PLATE_COUNT} menus or more.`}
+          message={`The chart needs ${MIN_POINT_COUNT} weeks that each offered this on ${MIN_RATE_PLATE_COUNT} menus or more. Try a longer range.`}
         />
       ) : (
         <Card>
@@ -75,7 +77,7 @@ export function WeeklySection({ rates }: { rates: TagRates }): ReactElement | nu
         title={`${TAG_LABELS[rate.tag]}, week by week`}
         onClose={() => setIsListOpen(false)}
       >
-        <Card isList>
+        <View>
           {isListOpen &&
             [...weeks]
               .reverse()
@@ -86,7 +88,7 @@ export function WeeklySection({ rates }: { rates: TagRates }): ReactElement | nu
                   rate={week}
                 />
               ))}
-        </Card>
+        </View>
       </Sheet>
     </>
   );

@@ -21,10 +21,13 @@ const SAVE_FAILURE_MESSAGE = 'Couldn’t keep these for later. They will still b
 
 interface Props {
   header: ReactElement;
+  rangeFields: ReactElement;
   insights: Insights;
+  /** Whether insights still belongs to the previous dates of rangeFields. */
+  isStale: boolean;
 }
 
-export function SnapshotForm({ header, insights }: Props): ReactElement {
+export function SnapshotForm({ header, rangeFields, insights, isStale }: Props): ReactElement {
   const client = useParentClient();
   const questions = useQuestions();
   // iOS does not scroll a multiline field above the keyboard, so the summary above it is hidden.
@@ -47,12 +50,13 @@ export function SnapshotForm({ header, insights }: Props): ReactElement {
       busyLabel="Creating…"
       errorTitle="Couldn’t create the PDF"
       icon={Share}
-      isDisabled={questions.validationError !== null}
+      isDisabled={isStale || questions.validationError !== null}
     />
   );
   return (
     <Screen header={header} footer={footer}>
       {!isKeyboardOpen && <SnapshotSummary insights={insights} />}
+      {!isKeyboardOpen && rangeFields}
       <TextField
         label="Your questions (optional)"
         placeholder="What would you like to ask? It goes at the top of page 1."

@@ -42,6 +42,16 @@ test('the questions survive a restart', async () => {
   expect(await screen.findByDisplayValue('Should we keep offering yogurt?')).toBeOnTheScreen();
 });
 
+test('dates that hold no plate can be changed again', async () => {
+  await renderSnapshotScreen();
+  await pressButton(/^From /);
+
+  await fireEvent.changeText(await screen.findByTestId('date-picker'), '2027-01-12');
+
+  expect(await screen.findByText('No plates in this range yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'From January 12, 2027' })).toBeOnTheScreen();
+});
+
 test('the summary is hidden while the keyboard is open', async () => {
   await renderSnapshotScreen();
   const summaryHeading = screen.getByRole('heading', { name: /food choices$/ });

@@ -1,7 +1,9 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import type { DateRange } from '../../time/dateRange';
 import { LoadingState } from '../../ui/LoadingState';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Screen } from '../../ui/Screen';
+import { DateRangeFields } from '../insights/DateRangeFields';
 import { loadInsights } from '../insights/loadInsights';
 import { NoPlatesInRange } from '../insights/NoPlatesInRange';
 import { JournalError } from '../journal/JournalError';
@@ -15,9 +17,10 @@ import { SnapshotForm } from './SnapshotForm';
 export function SnapshotScreen({ navigation, route }: ScreenProps<'Snapshot'>): ReactElement {
   const { store } = useParentClient();
   const { isSubscribed } = useAccess();
-  const range = route.params;
+  const [range, setRange] = useState<DateRange>(route.params);
   const query = useJournalQuery(useCallback(() => loadInsights(store, range), [store, range]));
   const header = <NavigationHeader title="Snapshot" onBack={navigation.goBack} />;
+  const rangeFields = <DateRangeFields range={range} onChange={setRange} />;
 
   function renderState(content: ReactElement): ReactElement {
     return <Screen header={header}>{content}</Screen>;
@@ -26,6 +29,20 @@ export function SnapshotScreen({ navigation, route }: ScreenProps<'Snapshot'>): 
   if (!isSubscribed) return renderState(<LockedState feature="snapshot" />);
   if (query.hasFailed) return renderState(<JournalError onRetry={query.retry} />);
   if (!query.result) return renderState(<LoadingState />);
-  if (query.result.plateCount === 0) return renderState(<NoPlatesInRange />);
-  return <SnapshotForm header={header} insights={query.result} />;
+  if (query.result.plateCount === 0) {
+    return renderState(
+      <>
+        {rangeFields}
+        <NoPlatesInRange />
+      </>,
+    );
+  }
+  return (
+    <SnapshotForm
+      header={header}
+      rangeFields={rangeFields}
+      insights={query.result}
+      isStale={query.result.range !== range}
+    />
+  );
 }

@@ -4,25 +4,24 @@ import { Card } from '../../ui/Card';
 import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { formatFoodCount } from '../foods/foodCount';
 import type { Insights } from '../insights/computeInsights';
 import { formatPlateCount } from '../settings/plateCount';
 import { useFamily } from '../settings/useFamily';
 import { getPlateFoods } from './plateFoods';
-import { formatRange, formatTitle } from './snapshotText';
+import { formatTitle } from './snapshotText';
 
 export function SnapshotSummary({ insights }: { insights: Insights }): ReactElement {
   const { childNickname } = useFamily();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <DividedPlate width={120} foods={getPlateFoods(insights)} />
+      {!isLargeText && <DividedPlate width={120} foods={getPlateFoods(insights)} />}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {formatTitle(childNickname)}
-        </Text>
-        <Text variant="caption" color="textSecondary" align="center">
-          {formatRange(insights.range)}
         </Text>
         <Text variant="captionBold" color="accent" align="center">
           {`${formatPlateCount(insights.plateCount)} · ${formatFoodCount(insights.chosenFoodCount)} chosen`}

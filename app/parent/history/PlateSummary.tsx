@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DividedPlate } from '../../ui/DividedPlate';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { getAvailableChosenFoods } from '../journal/offers';
+import type { Plate } from '../journal/plate';
+import { useToday } from '../journal/useToday';
+import { describeMissingChoice, formatDayHeading, formatPlateTime } from './historyText';
+
+export function PlateSummary({ plate }: { plate: Plate }): ReactElement {
+  const today = useToday();
+  const isLargeText = useIsLargeText();
+  const chosenFoods = getAvailableChosenFoods(plate);
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading">
+          {formatDayHeading(plate.menu.mealDate, today)}
+        </Text>
+        <Text color="textSecondary">{plate.menu.title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatPlateTime(plate)}
+        </Text>
+        {chosenFoods.length === 0 && (
+          <Text variant="captionBold">{describeMissingChoice(plate)}</Text>
+        )}
+      </View>
+      {!isLargeText && <DividedPlate width={116} foods={chosenFoods} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
+  texts: { flex: 1 },
+});
