@@ -46,7 +46,7 @@ export function PictureButton({
       <FittedText
         text={label}
         color={content}
-        width={button.width - gap / 2}
+        width={button.width - gap}
         height={fontSizes.label * LINE_HEIGHT_RATIO}
         maxFontSize={fontSizes.label}
       />

@@ -1,4 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BadgedPlate } from './BadgedPlate';
@@ -12,7 +13,7 @@ export function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
   return (
     <Screen>
       <EmptyState
-        illustration={<BadgedPlate width={Math.min(width, height) / 2} icon={RotateCcw} />}
+        illustration={<BadgedPlate width={Math.min(width, height) / 2} icon={UserRound} />}
         title="This didn’t open"
         message="Everything you saved is still here."
       >
