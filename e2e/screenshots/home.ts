@@ -71,6 +71,18 @@ test('done and ran out', async ({ openDevice }) => {
   await captureScreen(phone, 'reopened');
 });
 
+test('every food ran out', async ({ openDevice }) => {
+  const sentMenu = { title: 'Snack', sections: [{ name: 'Main', foodIds: ['toast'] }] };
+  const phone = await openDevice('phone', { sentMenu, chosenFoodIds: ['toast'] });
+  const sheet = phone.page.getByRole('dialog');
+  await getButton(phone, 'Ran out').tap();
+  await sheet.getByRole('checkbox', { name: 'Toast' }).tap();
+  await sheet.getByRole('button', { name: 'New menu' }).tap();
+  await sheet.waitFor({ state: 'detached' });
+  await getButton(phone, 'Close').tap();
+  await captureScreen(phone, 'all-ran-out');
+});
+
 test('nothing chosen', async ({ openDevice }) => {
   const phone = await openDevice('phone', { ...CHOSEN_SETUP, chosenFoodIds: [] });
   await captureScreen(phone, 'nothing-chosen');
