@@ -53,6 +53,7 @@ function applySentMenu(transaction: Transaction, sentMenu: SentMenu, now: number
   }
   // The server has this menu, so its Send arrived even if the response was lost.
   const [queuedSend] = getQueuedEntries(transaction, 'sendMenu');
-  if (queuedSend?.operation.menu.id === menu.id)
+  if (queuedSend?.operation.menu.id === menu.id) {
     transaction.deleteRecord(PARENT_OUTBOX, queuedSend.id);
+  }
 }

@@ -10,7 +10,7 @@ import {
   type TestServer,
 } from '../../../test/server/startTestServer';
 import { subscribeDevice } from '../../../test/server/TestSocket';
-import { waitUntil } from '../../../test/server/waitUntil';
+import { waitForBlockedQuery } from '../../../test/server/waitForBlockedQuery';
 import { createDatabase } from './createDatabase';
 
 let server: TestServer;
@@ -27,13 +27,6 @@ async function startProxiedFamily() {
   const instance = await startInstance({ ...server, config });
   addCleanup(instance.stop);
   return { proxy, instance, ...(await createPairedFamily(instance)) };
-}
-
-async function isAnyQueryWaitingForLock() {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length > 0;
 }
 
 test('requests get service_unavailable while the database is down', async () => {
@@ -61,7 +54,7 @@ test('a Send that loses its connection inside the transaction can be retried', a
   await server.database.transaction().execute(async (transaction) => {
     await transaction.selectFrom('families').select('id').forUpdate().execute();
     const blockedSend = parent.sendMenu(menu, 1);
-    await waitUntil(isAnyQueryWaitingForLock);
+    await waitForBlockedQuery(server);
     proxy.disconnect();
     await expect(blockedSend).rejects.toThrow('service_unavailable');
   });
