@@ -1,8 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import serverPackage from '../../server/package.json';
 import { waitUntil } from './waitUntil';
 
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
+
+/** Those of npm start, without the one that would read a developer's .env file. */
+const NODE_ARGUMENTS = serverPackage.scripts.start
+  .split(' ')
+  .filter((argument) => argument !== 'node' && !argument.startsWith('--env-file'));
 
 interface ServerProcess {
   processId: number;
@@ -31,7 +37,7 @@ export function buildEnvironment(overrides: Record<string, string>): Record<stri
 
 /** Starts the production entry on a free port, with no variables but environment. */
 export function spawnServer(environment: Record<string, string>): ServerProcess {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: 'server',
     env: { PORT: '0', ...environment },
   });
