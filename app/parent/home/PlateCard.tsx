@@ -1,6 +1,7 @@
 import { getOfferedFoods } from '@child-meal-menu/contracts/menu';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -8,7 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
 import { describeMissingChoice } from '../history/historyText';
 import { HOME_ENTRIES } from '../journal/journalTables';
-import { getAvailableChosenFoods } from '../journal/offers';
+import { getAvailableChosenFoods, isEmptyPlate } from '../journal/offers';
 import type { Plate } from '../journal/plate';
 import type { MenuSender } from '../menus/useMenuSender';
 import { useParentClient } from '../ParentClientContext';
@@ -45,7 +46,7 @@ export function PlateCard({ plate, kind, sender }: Props): ReactElement {
         <PrepareList plate={plate} foods={foods} isHiddenOncePrepared={kind === 'unprepared'} />
       ) : (
         <ListRow
-          icon={Hand}
+          icon={isEmptyPlate(plate) ? Hand : PackageOpen}
           title={describeMissingChoice(plate)}
           subtitle={canReopen ? 'You can offer the menu again.' : undefined}
         />
