@@ -53,3 +53,13 @@ test('adding a custom food keeps the picks', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Toast' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Ziti' })).toBeOnTheScreen();
 });
+
+test('a tap on an alert opens Home, which keeps the picks as a draft', async () => {
+  const family = await createTestFamily({ foods: ['toast'] });
+  await renderPicker(family);
+  await pressControl('checkbox', 'Toast');
+
+  family.phone.services.push.openAlert();
+
+  expect(await screen.findByRole('heading', { name: 'Your draft' })).toBeOnTheScreen();
+});

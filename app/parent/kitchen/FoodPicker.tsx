@@ -1,5 +1,5 @@
 import { MAX_SECTION_FOOD_COUNT } from '@child-meal-menu/contracts/menu';
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { toggleFood } from '../../selection/toggleFood';
@@ -28,6 +28,7 @@ interface Props {
 
 /** A whole screen, rendered inside the caller's route so that it stays mounted under Library. */
 export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): ReactElement {
+  const navigation = useNavigation();
   const showBanner = useBanner();
   const kitchen = useKitchen();
   const isKeyboardOpen = useIsKeyboardOpen();
@@ -38,7 +39,11 @@ export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): 
   );
   const search = useFoodSearch(newFoodsFirst);
   const pickedIds = foodIds.filter((foodId) => kitchen.itemsById.has(foodId));
-  usePreventRemove(true, onClose);
+  // Back closes only the picker. A tap on an alert navigates to Home, and leaves the builder too.
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === 'NAVIGATE') navigation.dispatch(action);
+    else onClose();
+  });
 
   function togglePick(foodId: string): void {
     const result = toggleFood(pickedIds, foodId, MAX_SECTION_FOOD_COUNT);
