@@ -6,6 +6,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
+import { useTimedFlag } from '../time/useTimedFlag';
 import { ChildScreen } from './ChildScreen';
 import { FailureMessage } from './FailureMessage';
 import { getFirstSectionIndex } from './firstSection';
@@ -20,7 +21,6 @@ import { SelectionBar } from './SelectionBar';
 import { useChildMetrics } from './useChildMetrics';
 import { useSafeAreaSize } from './useSafeAreaSize';
 import { useSelections, type SelectionOptions } from './useSelections';
-import { useTimedFlag } from './useTimedFlag';
 
 /** Long enough for the child to fetch a grown-up. */
 const FAILURE_DURATION_MS = 60_000;

@@ -2,6 +2,7 @@ import type { Food } from '@child-meal-menu/contracts/food';
 import type { Section } from '@child-meal-menu/contracts/menu';
 import { memo, useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useTimedFlag } from '../time/useTimedFlag';
 import { useTheme } from '../ui/theme';
 import type { Size } from '../ui/useLayoutSize';
 import { Grid } from './Grid';
@@ -12,7 +13,6 @@ import type { ToggleStatus } from './toggleFood';
 import { useChildMetrics } from './useChildMetrics';
 import type { ToggleSelection } from './useSelections';
 import { useTileLayouts } from './useTileLayouts';
-import { useTimedFlag } from './useTimedFlag';
 
 const OUTLINE_DURATION_MS = 1500;
 

@@ -7,12 +7,11 @@ import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/useIsLargeText';
-import { formatFoodCount } from '../foods/foodCount';
+import { formatCount } from '../formatCount';
+import { countPlates } from '../journal/journalTables';
 import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
 import { MENU_TEMPLATES } from '../menus/menuTemplates';
 import { useParentClient } from '../ParentClientContext';
-import { countPlates, formatPlateCount } from '../settings/plateCount';
-import { formatMenuCount } from './backupText';
 import { FileTaskButton } from './FileTaskButton';
 import type { FileTask } from './useFileTask';
 
@@ -27,9 +26,9 @@ export function SaveCard({ task, hasContent, isDisabled }: Props): ReactElement 
   const kitchenItems = reader.getRecords(KITCHEN_ITEMS);
   const separator = useIsLargeText() ? '\n' : ' · ';
   const contents = [
-    formatPlateCount(countPlates(reader)),
-    formatFoodCount(kitchenItems.length),
-    formatMenuCount(reader.getRecords(MENU_TEMPLATES).length),
+    formatCount(countPlates(reader), 'plate'),
+    formatCount(kitchenItems.length, 'food'),
+    formatCount(reader.getRecords(MENU_TEMPLATES).length, 'saved menu'),
   ];
   return (
     <Card>

@@ -2,8 +2,8 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { truncateSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createBackedUpFamily, PHOTOS, restoreBytes } from '../../../test/backups';
+import { countPlates } from '../journal/journalTables';
 import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
-import { countPlates } from '../settings/plateCount';
 import { exportBackup } from './exportBackup';
 
 const SETUP = {

@@ -1,5 +1,4 @@
-import { formatFoodCount } from '../foods/foodCount';
-import { formatPlateCount } from '../settings/plateCount';
+import { formatCount } from '../formatCount';
 import { BackupError, type BackupErrorCode } from './BackupError';
 import { MAX_BACKUP_MEGABYTES } from './backupFormat';
 import type { RestoreCounts } from './importBackup';
@@ -24,18 +23,14 @@ export function describeSaveError(error: unknown): string {
     : STORAGE_FAILURE_MESSAGE;
 }
 
-export function formatMenuCount(menuCount: number): string {
-  return menuCount === 1 ? '1 saved menu' : `${menuCount} saved menus`;
-}
-
 /** Returns "Added 40 plates, 12 foods and 3 photos." */
 export function describeRestoreCounts(counts: RestoreCounts): string {
   const { addedPlateCount, addedFoodCount, addedMenuCount, addedPhotoCount, filledCount } = counts;
   const additions = [
-    addedPlateCount > 0 && formatPlateCount(addedPlateCount),
-    addedFoodCount > 0 && formatFoodCount(addedFoodCount),
-    addedMenuCount > 0 && formatMenuCount(addedMenuCount),
-    addedPhotoCount > 0 && (addedPhotoCount === 1 ? '1 photo' : `${addedPhotoCount} photos`),
+    addedPlateCount > 0 && formatCount(addedPlateCount, 'plate'),
+    addedFoodCount > 0 && formatCount(addedFoodCount, 'food'),
+    addedMenuCount > 0 && formatCount(addedMenuCount, 'saved menu'),
+    addedPhotoCount > 0 && formatCount(addedPhotoCount, 'photo'),
   ].filter(Boolean);
   const list = [additions.slice(0, -1).join(', '), additions.at(-1)].filter(Boolean).join(' and ');
   const sentences = [

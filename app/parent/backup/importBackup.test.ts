@@ -6,10 +6,10 @@ import { buildFood } from '../../../test/builders';
 import { readPlates } from '../../../test/meals';
 import { loadInsights } from '../insights/loadInsights';
 import { deleteAllPlates, editPlate } from '../journal/editPlates';
+import { countPlates } from '../journal/journalTables';
 import { getPlateKey } from '../journal/plate';
 import { KITCHEN_ITEMS } from '../kitchen/kitchenItems';
 import { MENU_TEMPLATES } from '../menus/menuTemplates';
-import { countPlates } from '../settings/plateCount';
 import { updateFamily } from '../settings/family';
 import { PARENT_OUTBOX } from '../sync/parentOutbox';
 

@@ -6,7 +6,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { Sheet } from '../../ui/Sheet';
-import { formatFoodCount } from './foodCount';
+import { formatCount } from '../formatCount';
 import { TAG_GROUPS, toggleTag, type TagGroup } from './tagGroups';
 import { TAG_LABELS } from './tagLabels';
 import { TagOptions } from './TagOptions';
@@ -38,7 +38,7 @@ function GroupFilter({ group, search }: { group: TagGroup; search: FoodSearch })
         onPress={() => search.setTags(tags.filter((tag) => !group.tags.includes(tag)))}
       />
       <Button
-        label={`Show ${formatFoodCount(search.results.length)}`}
+        label={`Show ${formatCount(search.results.length, 'food')}`}
         onPress={() => setIsOpen(false)}
       />
     </ButtonRow>

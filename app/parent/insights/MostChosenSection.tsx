@@ -6,6 +6,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { TILE_GAP, useTileColumns } from '../foods/useTileColumns';
+import { formatCount } from '../formatCount';
 import type { FoodCounts } from './counts';
 import { FoodCountsSheet } from './FoodCountsSheet';
 
@@ -34,7 +35,7 @@ export function MostChosenSection({ foods }: { foods: FoodCounts[] }): ReactElem
               key={food.id}
               food={food}
               size={tileSize}
-              caption={chosenCount === 1 ? '1 time' : `${chosenCount} times`}
+              caption={formatCount(chosenCount, 'time')}
             />
           ))}
         </View>

@@ -1,12 +1,12 @@
 import type { DateRange } from '../../time/dateRange';
 import { formatMediumDate, formatShortDate } from '../../time/format';
-import { formatPlateCount } from '../settings/plateCount';
+import { formatCount } from '../formatCount';
 import type { Insights } from './computeInsights';
 import type { Counts } from './counts';
 
 /** Returns "6 of 10 menus". */
 export function formatMenuCounts({ chosenCount, offeredCount }: Counts): string {
-  return `${chosenCount} of ${offeredCount} ${offeredCount === 1 ? 'menu' : 'menus'}`;
+  return `${chosenCount} of ${formatCount(offeredCount, 'menu')}`;
 }
 
 /** Returns "chosen on 6 of 10 menus, 60%", for a screen reader. */
@@ -24,7 +24,7 @@ export function formatCoverage({
 }: Insights): string {
   const days = dayCount === 1 ? '1 day' : `${plateDayCount} of ${dayCount} days`;
   const foods = chosenFoodCount === 1 ? '1 food' : `${chosenFoodCount} different foods`;
-  return `${formatPlateCount(plateCount)} on ${days} · ${foods} chosen`;
+  return `${formatCount(plateCount, 'plate')} on ${days} · ${foods} chosen`;
 }
 
 /** Returns "Jan 6 to Jan 12", or "Jan 6 to Jan 12, 2027". */

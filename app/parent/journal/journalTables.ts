@@ -47,6 +47,10 @@ export function getPlate(reader: Reader, key: PlateKey): Plate | undefined {
   return reader.getRecord(getPlateTable(key.mealDate), key.id);
 }
 
+export function countPlates(reader: Reader): number {
+  return reader.getRecords(JOURNAL_MONTHS).reduce((sum, month) => sum + month.plateCount, 0);
+}
+
 /** Adds or replaces plates. Their months must be loaded. */
 export function putPlates(transaction: Transaction, plates: readonly Plate[]): void {
   for (const plate of plates) {

@@ -5,9 +5,9 @@ import { Button } from '../../ui/Button';
 import { DividedPlate } from '../../ui/DividedPlate';
 import { EmptyState } from '../../ui/EmptyState';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { formatFoodCount } from '../foods/foodCount';
 import { searchFoods } from '../foods/foodSearch';
 import type { FoodSearch } from '../foods/useFoodSearch';
+import { formatCount } from '../formatCount';
 import { useParentNavigation } from '../navigation/routes';
 import { useIsKeyboardOpen } from '../onboarding/useIsKeyboardOpen';
 import { LIBRARY_FOODS } from './libraryCategories';
@@ -68,7 +68,7 @@ function useExplanation({ query, setTags, setText }: FoodSearch): Explanation {
   if (libraryMatches.length > 0) {
     return {
       title,
-      message: `The library has ${formatFoodCount(libraryMatches.length)} like this.`,
+      message: `The library has ${formatCount(libraryMatches.length, 'food')} like this.`,
       foods: libraryMatches,
       action: {
         label: 'Find it in the library',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { REPEAT_TAP_WINDOW_MS } from '../../selection/repeatTap';
-import { useTimedFlag } from '../../selection/useTimedFlag';
+import { useTimedFlag } from '../../time/useTimedFlag';
 import { FoodPicker } from '../kitchen/FoodPicker';
 import { changeSection } from '../menus/editSections';
 import { NEW_DRAFT_ID } from '../menus/menuDraft';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useReader } from '../../storage/hooks';
 import { Text } from '../../ui/Text';
-import { formatFoodCount } from '../foods/foodCount';
+import { formatCount } from '../formatCount';
 import { useParentClient } from '../ParentClientContext';
 import { getKitchenItems } from './composeMenu';
 import type { MenuContent } from './menuTemplates';
@@ -19,7 +19,7 @@ export function MenuSummary({
   category = SLOT_LABELS[content.slot],
 }: MenuSummaryProps): ReactElement {
   const reader = useReader(useParentClient().store);
-  const countText = formatFoodCount(getKitchenItems(reader, content.sections).length);
+  const countText = formatCount(getKitchenItems(reader, content.sections).length, 'food');
   const outOfStockNames = getOutOfStockNames(reader, content);
   return (
     <>

@@ -13,18 +13,19 @@ import { NavigationHeader } from '../../ui/NavigationHeader';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAction } from '../../ui/useAction';
+import { formatCount } from '../formatCount';
+import { countPlates } from '../journal/journalTables';
 import type { ScreenProps } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
 import { getStoreName } from '../subscription/storeName';
 import { useManagementPage } from '../subscription/useManagementPage';
 import { deleteAccount } from './account';
-import { countPlates, formatPlateCount } from './plateCount';
 import { SettingsSection } from './SettingsSection';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const client = useParentClient();
   const plateCount = countPlates(useReader(client.store));
-  const history = plateCount > 0 ? formatPlateCount(plateCount) : 'history';
+  const history = plateCount > 0 ? formatCount(plateCount, 'plate') : 'history';
   const openManagementPage = useManagementPage();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(

@@ -6,9 +6,10 @@ import { ListRow } from '../../ui/ListRow';
 import { useAction } from '../../ui/useAction';
 import { useBanner } from '../../ui/useBanner';
 import { deleteSharedFiles } from '../backup/sharedFiles';
+import { formatCount } from '../formatCount';
 import { deleteAllPlates } from '../journal/editPlates';
+import { countPlates } from '../journal/journalTables';
 import { useParentClient } from '../ParentClientContext';
-import { countPlates, formatPlateCount } from './plateCount';
 
 export function DeleteHistoryRow(): ReactElement {
   const { store, services, familyId } = useParentClient();
@@ -27,7 +28,7 @@ export function DeleteHistoryRow(): ReactElement {
       <ListRow
         icon={Trash}
         title="Delete all history"
-        subtitle={`${hasPlates ? formatPlateCount(plateCount) : 'No plates'} on this phone`}
+        subtitle={`${hasPlates ? formatCount(plateCount, 'plate') : 'No plates'} on this phone`}
         isDestructive={hasPlates}
         onPress={hasPlates ? () => setIsOpen(true) : undefined}
       />
@@ -35,7 +36,7 @@ export function DeleteHistoryRow(): ReactElement {
         isOpen={isOpen}
         title="Delete all history?"
         message="Every plate and note on this phone is erased. Your kitchen and saved menus stay. This can’t be undone."
-        confirmLabel={`Delete ${formatPlateCount(plateCount)}`}
+        confirmLabel={`Delete ${formatCount(plateCount, 'plate')}`}
         isDestructive
         isBusy={deleteHistory.isBusy}
         onConfirm={deleteHistory.run}

@@ -4,12 +4,11 @@ import { waitForState } from '../../../dev/demo/waitForState';
 import { addParentPhone, createTestFamily } from '../../../test/testFamily';
 import { getFamilyStorageName } from '../../storage/familyStorage';
 import { openStore } from '../../storage/store';
-import { JOURNAL_MONTHS } from '../journal/journalTables';
+import { countPlates, JOURNAL_MONTHS } from '../journal/journalTables';
 import { sendMenu } from '../menus/sendMenu';
 import { getCurrentMenu } from '../menus/sentMenus';
 import { removeDevice } from '../pairing/removeDevice';
 import { deleteAccount, signOut } from './account';
-import { countPlates } from './plateCount';
 import { describeUnsentChanges } from './unsentChanges';
 
 const sentMenu = { title: 'Dinner', sections: [{ name: 'Main', foodIds: ['toast'] }] };

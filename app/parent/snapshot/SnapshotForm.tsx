@@ -9,6 +9,7 @@ import { TextField } from '../../ui/TextField';
 import { STORAGE_FAILURE_MESSAGE } from '../backup/backupText';
 import { FileTaskButton } from '../backup/FileTaskButton';
 import { useFileTask } from '../backup/useFileTask';
+import { formatCount } from '../formatCount';
 import type { Insights } from '../insights/computeInsights';
 import { useIsKeyboardOpen } from '../onboarding/useIsKeyboardOpen';
 import { useParentClient } from '../ParentClientContext';
@@ -70,7 +71,7 @@ export function SnapshotForm({ header, rangeFields, insights, isStale }: Props):
         <Card isList>
           <SwitchRow
             title="Include my notes"
-            subtitle={`${noteCount === 1 ? '1 note' : `${noteCount} notes`} on these plates`}
+            subtitle={`${formatCount(noteCount, 'note')} on these plates`}
             isOn={includesNotes}
             onChange={setIncludesNotes}
           />

@@ -5,9 +5,8 @@ import { DividedPlate } from '../../ui/DividedPlate';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/useIsLargeText';
-import { formatFoodCount } from '../foods/foodCount';
+import { formatCount } from '../formatCount';
 import type { Insights } from '../insights/computeInsights';
-import { formatPlateCount } from '../settings/plateCount';
 import { useFamily } from '../settings/useFamily';
 import { getPlateFoods } from './plateFoods';
 import { formatTitle } from './snapshotText';
@@ -24,7 +23,7 @@ export function SnapshotSummary({ insights }: { insights: Insights }): ReactElem
           {formatTitle(childNickname)}
         </Text>
         <Text variant="captionBold" color="accent" align="center">
-          {`${formatPlateCount(insights.plateCount)} · ${formatFoodCount(insights.chosenFoodCount)} chosen`}
+          {`${formatCount(insights.plateCount, 'plate')} · ${formatCount(insights.chosenFoodCount, 'food')} chosen`}
         </Text>
       </View>
       <View style={[styles.purpose, { borderColor: colors.border }]}>

@@ -6,9 +6,9 @@ import { BadgedPlate } from '../../ui/BadgedPlate';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useAction } from '../../ui/useAction';
+import { countPlates } from '../journal/journalTables';
 import { useParentNavigation } from '../navigation/routes';
 import { useParentClient } from '../ParentClientContext';
-import { countPlates } from '../settings/plateCount';
 import { ENTITLEMENT } from './access';
 
 const PLATE_FOODS = ['cheese-pizza', 'strawberries', 'crackers'].map(getLibraryFood);

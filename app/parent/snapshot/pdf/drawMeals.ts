@@ -1,7 +1,7 @@
 import { MEAL_SLOTS } from '@child-meal-menu/contracts/menu';
+import { formatCount } from '../../formatCount';
 import type { Insights } from '../../insights/computeInsights';
 import { SLOT_LABELS } from '../../menus/slotLabels';
-import { formatPlateCount } from '../../settings/plateCount';
 import { COLORS, drawHeading, getColumn, SECTION_GAP, type PageLayout } from './pageLayout';
 import { STYLES } from './textStyles';
 
@@ -22,7 +22,7 @@ export function drawMeals(layout: PageLayout, slots: Insights['slots']): void {
     canvas.drawRect({ x, y, width, height: CARD.height }, COLORS.background, CARD.radius);
     const countY = typesetter.drawLines([SLOT_LABELS[slot]], STYLES.bodyBold, textX, y + CARD.gap);
     const captionY = typesetter.drawLines(
-      [formatPlateCount(plateCount)],
+      [formatCount(plateCount, 'plate')],
       STYLES.body,
       textX,
       countY,

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
-import { getPeriodEnd } from '../time/period';
-import { useRenderAt } from '../time/useRenderAt';
+import { getPeriodEnd } from './period';
+import { useRenderAt } from './useRenderAt';
 
 /** Returns a flag that clears itself durationMs after it was last set, and its setter. */
 export function useTimedFlag(durationMs: number): [boolean, (isSet: boolean) => void] {

@@ -1,3 +1,0 @@
-export function formatFoodCount(count: number): string {
-  return count === 1 ? '1 food' : `${count} foods`;
-}
