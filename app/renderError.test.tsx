@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { TestPager } from '../test/adapters/TestPager';
 import { DINNER } from '../test/meals';
-import { pressButton } from '../test/pressButton';
 import { renderApp } from '../test/renderApp';
+import { pressButton } from '../test/screenActions';
 import { createTestFamily } from '../test/testFamily';
 import { buildMenuContent } from '../dev/demo/seedKitchen';
 import { startLocalSelection } from './parent/localSelection/localSelection';

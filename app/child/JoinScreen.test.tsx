@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/screenActions';
 import { signIn } from '../../test/server/families';
 import { createTestFamily } from '../../test/testFamily';
 
@@ -11,8 +12,6 @@ async function renderJoinScreen() {
   await screen.findByText('Type your family code');
   return { clock, tablet, code: await parentApi.createPairCode() };
 }
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function typeCode(code) {
   await screen.findByLabelText('Family code: empty');

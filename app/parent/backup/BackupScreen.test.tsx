@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
 import { createBackedUpFamily, PHOTOS } from '../../../test/backups';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 
 const SETUP = {

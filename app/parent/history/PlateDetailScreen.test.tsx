@@ -2,13 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { renderJournalTab } from '../../../test/journal';
 import { readPlates } from '../../../test/meals';
 import { closeApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { restartDevice } from '../../../test/testDevice';
 
 const PLATE = { mealDate: '2027-01-11', foodIds: ['toast', 'peas'], chosenFoodIds: ['toast'] };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPlate(fields = {}) {
   const { phone } = await renderJournalTab('History', { plates: [{ ...PLATE, ...fields }] });

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { AccessibilityInfo } from 'react-native';
 import { chooseFoods, syncClients } from '../../../dev/demo/setUpFamily';
 import { DINNER, getOpenMenuTitle, sendTitledMenu } from '../../../test/meals';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 import { DAY_MS, HOUR_MS } from '../../time/durations';
 

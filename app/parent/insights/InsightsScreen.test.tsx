@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { chooseFoods } from '../../../dev/demo/setUpFamily';
 import { renderJournalTab } from '../../../test/journal';
 import { DINNER } from '../../../test/meals';
+import { pressControl } from '../../../test/screenActions';
 
 function buildPlateSetup(mealDate, chosenFoodId = 'crackers') {
   return { mealDate, foodIds: ['crackers', 'milk'], chosenFoodIds: [chosenFoodId] };
@@ -12,10 +13,6 @@ const PLATES = [
   buildPlateSetup('2027-01-11', 'milk'),
   buildPlateSetup('2027-01-11', 'milk'),
 ];
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function pickDate(fieldName, date) {
   await pressControl('radio', 'Custom');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, listFruitIds, pressControl, renderKitchen } from '../../../test/kitchenActions';
-import { pressButton } from '../../../test/pressButton';
+import { listFruitIds, renderKitchen } from '../../../test/kitchenActions';
+import { enterText, pressButton, pressControl } from '../../../test/screenActions';
 
 async function renderFilledForm(setup) {
   const { phone } = await renderKitchen(setup);

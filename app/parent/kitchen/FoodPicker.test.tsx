@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterText, listFruitIds, pressControl } from '../../../test/kitchenActions';
-import { pressButton } from '../../../test/pressButton';
+import { listFruitIds } from '../../../test/kitchenActions';
 import { renderApp } from '../../../test/renderApp';
+import { enterText, pressButton, pressControl } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 import { setOutOfStock } from './updateKitchenFood';
 

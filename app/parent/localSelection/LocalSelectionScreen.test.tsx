@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { addCleanup } from '../../../test/cleanup';
 import { DINNER } from '../../../test/meals';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 
 async function renderLocalSelection() {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { waitForState } from '../../../dev/demo/waitForState';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 import { OPEN_MENU } from '../../child/childState';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DINNER } from '../../../test/meals';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 import { getSavedMenus } from './savedMenus';
 import { sendMenu } from './sendMenu';

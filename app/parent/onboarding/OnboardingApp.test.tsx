@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { loadRuntimeState } from '../../../dev/demo/headlessSession';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/screenActions';
 import { createTestDevice } from '../../../test/testDevice';
 import { createTestFamily } from '../../../test/testFamily';
 import { DEVICE_ID } from '../../session/installation';

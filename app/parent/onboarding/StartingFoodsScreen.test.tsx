@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { listFruitIds, pressControl } from '../../../test/kitchenActions';
-import { pressButton } from '../../../test/pressButton';
+import { listFruitIds } from '../../../test/kitchenActions';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/screenActions';
 import { createTestFamily } from '../../../test/testFamily';
 
 async function renderStartingFoods(foods = []) {

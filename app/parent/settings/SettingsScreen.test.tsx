@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { waitForState } from '../../../dev/demo/waitForState';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 import { addParentPhone, createTestFamily } from '../../../test/testFamily';
 
 async function openSettings(phone) {

@@ -1,6 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-/** Waits for the button with the accessible name, then presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
