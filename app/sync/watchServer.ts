@@ -16,17 +16,17 @@ export function watchServer(
   let isStopped = false;
   let failureCount = 0;
   let cancelConnection: Unsubscribe | null = null;
-  let cancelPoll = clock.setTimeout(poll, POLL_INTERVAL_MS);
+  let cancelPoll = clock.setTimeout(pollServer, POLL_INTERVAL_MS);
 
-  function poll(): void {
-    cancelPoll = clock.setTimeout(poll, POLL_INTERVAL_MS);
+  function pollServer(): void {
+    cancelPoll = clock.setTimeout(pollServer, POLL_INTERVAL_MS);
     void sync();
   }
 
   function scheduleReconnection(): void {
     if (isStopped) return;
     failureCount += 1;
-    cancelConnection = clock.setTimeout(connect, getRetryDelayMs(failureCount));
+    cancelConnection = clock.setTimeout(startConnection, getRetryDelayMs(failureCount));
   }
 
   function handleSyncMessage(): void {
@@ -45,11 +45,11 @@ export function watchServer(
     });
   }
 
-  function connect(): void {
+  function startConnection(): void {
     syncAndOpenConnection().catch(scheduleReconnection);
   }
 
-  connect();
+  startConnection();
   return () => {
     isStopped = true;
     cancelPoll();
