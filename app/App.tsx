@@ -13,7 +13,7 @@ import { ServicesContext } from './services/ServicesContext';
 import { useObservable } from './storage/hooks';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { RecoveryScreen } from './ui/RecoveryScreen';
-import { useTheme } from './ui/theme';
+import { ThemeContext, useSystemTheme } from './ui/theme';
 
 interface Props {
   services: Services;
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function App({ services, sharedRuntime }: Props): ReactElement {
-  const { colors, isDark } = useTheme();
+  const theme = useSystemTheme();
   const runtime = useMemo(
     () => sharedRuntime ?? createRuntime(services),
     [services, sharedRuntime],
@@ -39,12 +39,14 @@ export function App({ services, sharedRuntime }: Props): ReactElement {
 
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <SafeAreaProvider>
-          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-          <ErrorBoundary logger={services.logger}>
-            <CurrentRole runtime={runtime} />
-          </ErrorBoundary>
+          <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+          <ThemeContext value={theme}>
+            <ErrorBoundary logger={services.logger}>
+              <CurrentRole runtime={runtime} />
+            </ErrorBoundary>
+          </ThemeContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

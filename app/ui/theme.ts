@@ -1,4 +1,5 @@
 import type { TileColor } from '@child-meal-menu/contracts/food';
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 const LIGHT_COLORS = {
@@ -94,6 +95,13 @@ export const FONTS = {
   extraBold: 'Nunito-ExtraBold',
 } as const;
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Only App calls this, so that every component changes its theme in the same render. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

@@ -18,7 +18,7 @@ const MIN_COLLAPSED_WIDTH = 300;
 const MAX_COLLAPSED_TITLE_EM = 13;
 
 interface Props extends MenuSummaryProps {
-  /** Shows a line of large pictures below the title, as any row does when its title needs the width. */
+  /** Shows a line of large pictures below the title, as every row does when its title needs the width. */
   isExpanded?: boolean;
   onPress(): void;
   /** The IconButton at the end of the row. */
