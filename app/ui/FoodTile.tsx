@@ -8,7 +8,7 @@ import { RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 const LABEL_FONT_SIZE = 14;
-const LINE_HEIGHT_RATIO = 18 / 14;
+const LABEL_LINE_HEIGHT = 18;
 
 interface Props extends Pick<
   ViewProps,
@@ -53,7 +53,7 @@ export function FoodTile({
         color={isUnavailable ? 'textSecondary' : 'textPrimary'}
         align="center"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+        style={{ fontSize, lineHeight: LABEL_LINE_HEIGHT * fontScale }}
       >
         {food.name}
       </Text>

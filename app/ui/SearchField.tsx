@@ -3,9 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the placeholder unless large text would clip it. */
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -13,11 +14,12 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChangeText, autoFocus }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isLargeText ? 'Search' : label}
       icon={Search}
       value={value}
       onChangeText={onChangeText}

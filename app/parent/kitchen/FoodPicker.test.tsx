@@ -54,6 +54,17 @@ test('adding a custom food keeps the picks', async () => {
   expect(screen.getByRole('checkbox', { name: 'Ziti' })).toBeOnTheScreen();
 });
 
+test('a food added from the library is picked', async () => {
+  await renderPicker(await createTestFamily({ foods: ['milk'] }));
+  await pressButton('Add from library');
+
+  await pressControl('checkbox', 'Toast');
+  await pressButton('Done');
+
+  expect(await screen.findByLabelText('1 of 12 foods in this section')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Toast' })).toBeChecked();
+});
+
 test('a tap on an alert opens Home, which keeps the picks as a draft', async () => {
   const family = await createTestFamily({ foods: ['toast'] });
   await renderPicker(family);

@@ -1,9 +1,7 @@
 import { MAX_SECTION_FOOD_COUNT } from '@child-meal-menu/contracts/menu';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { toggleFood } from '../../selection/toggleFood';
-import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { FoodTile } from '../../ui/FoodTile';
 import { NavigationHeader } from '../../ui/NavigationHeader';
@@ -13,6 +11,7 @@ import { useBanner } from '../../ui/useBanner';
 import { useFoodSearch } from '../foods/useFoodSearch';
 import { useIsKeyboardOpen } from '../onboarding/useIsKeyboardOpen';
 import { FREE_KITCHEN_LIMIT } from '../subscription/access';
+import { HeaderCounter } from './HeaderCounter';
 import { KitchenGrid } from './KitchenGrid';
 import { getAvailabilityProps, moveToEnd, useKitchen } from './useKitchen';
 
@@ -45,6 +44,18 @@ export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): 
     else onClose();
   });
 
+  // A food that is added to the kitchen from here is meant for this section, while it has room.
+  const previousItemsRef = useRef(initialItems);
+  const pickFoods = useEffectEvent((addedIds: string[]) =>
+    onChange([...new Set([...pickedIds, ...addedIds])].slice(0, MAX_SECTION_FOOD_COUNT)),
+  );
+  useEffect(() => {
+    const previousItems = previousItemsRef.current;
+    if (previousItems === kitchen.itemsById) return;
+    previousItemsRef.current = kitchen.itemsById;
+    pickFoods([...kitchen.itemsById.keys()].filter((foodId) => !previousItems.has(foodId)));
+  }, [kitchen.itemsById]);
+
   function togglePick(foodId: string): void {
     const result = toggleFood(pickedIds, foodId, MAX_SECTION_FOOD_COUNT);
     if (result.status === 'limitReached') {
@@ -62,13 +73,10 @@ export function FoodPicker({ sectionName, foodIds, onChange, onClose }: Props): 
         title={sectionName}
         onBack={onClose}
         trailing={
-          <View
-            accessible
-            role="group"
+          <HeaderCounter
+            label={`${pickedIds.length}/${MAX_SECTION_FOOD_COUNT}`}
             aria-label={`${pickedIds.length} of ${MAX_SECTION_FOOD_COUNT} foods in this section`}
-          >
-            <Badge label={`${pickedIds.length}/${MAX_SECTION_FOOD_COUNT}`} />
-          </View>
+          />
         }
       />
       {kitchen.foods.length > 0 && (

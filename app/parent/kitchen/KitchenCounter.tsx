@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useRecords } from '../../storage/hooks';
-import { Badge } from '../../ui/Badge';
 import { formatCount } from '../formatCount';
 import { useParentClient } from '../ParentClientContext';
 import { useAccess } from '../subscription/useAccess';
+import { HeaderCounter } from './HeaderCounter';
 import { KITCHEN_ITEMS } from './kitchenItems';
 
 export function KitchenCounter(): ReactElement {
@@ -14,11 +13,10 @@ export function KitchenCounter(): ReactElement {
     ? formatCount(itemCount, 'food')
     : `${itemCount} of ${kitchenLimit} foods`;
   return (
-    <View accessible role="group" aria-label={`${count} in your kitchen`}>
-      <Badge
-        label={isSubscribed ? count : `${itemCount}/${kitchenLimit}`}
-        tone={itemCount > kitchenLimit ? 'notice' : 'accent'}
-      />
-    </View>
+    <HeaderCounter
+      aria-label={`${count} in your kitchen`}
+      label={isSubscribed ? count : `${itemCount}/${kitchenLimit}`}
+      tone={itemCount > kitchenLimit ? 'notice' : 'accent'}
+    />
   );
 }

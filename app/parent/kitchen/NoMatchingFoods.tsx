@@ -19,12 +19,13 @@ interface Explanation {
   /** The foods that match outside the searched list. */
   foods: readonly Food[];
   action: { label: string; onPress: () => void } | null;
+  isInKitchen?: boolean;
 }
 
 /** Offers each way out of a search with no result: fewer filters, the library, a custom food. */
 export function NoMatchingFoods({ search }: { search: FoodSearch }): ReactElement {
   const navigation = useParentNavigation();
-  const { title, message, foods, action } = useExplanation(search);
+  const { title, message, foods, action, isInKitchen } = useExplanation(search);
   const text = search.query.text.trim();
   // The plate would push the buttons under the keyboard.
   const hasPlate = !useIsKeyboardOpen();
@@ -36,7 +37,7 @@ export function NoMatchingFoods({ search }: { search: FoodSearch }): ReactElemen
       message={message}
     >
       {action && <Button {...action} />}
-      {text !== '' && (
+      {text !== '' && !isInKitchen && (
         <Button
           label={`Create “${text}”`}
           icon={Plus}
@@ -62,6 +63,7 @@ function useExplanation({ query, setTags, setText }: FoodSearch): Explanation {
       title: 'It’s in your kitchen',
       message: 'Your own foods are kept there, not in the library.',
       foods: kitchenMatches,
+      isInKitchen: true,
       action: { label: 'Add more foods', onPress: () => setText('') },
     };
   }
