@@ -109,6 +109,8 @@ test('insights', async ({ openDevice }) => {
   await pressButton(phone, 'All foods');
   await captureScreen(phone, 'insights-all-foods');
   await pressButton(phone, 'Close');
+  // A closing sheet returns the focus to its button, which scrolls to it.
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
   await scrollToHeading(phone, 'Newly chosen');
   await captureScreen(phone, 'insights-changes');
   await phone.page.getByRole('radio', { name: '7 days' }).click();

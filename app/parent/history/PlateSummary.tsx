@@ -27,12 +27,12 @@ export function PlateSummary({ plate }: { plate: Plate }): ReactElement {
           <Text variant="captionBold">{describeMissingChoice(plate)}</Text>
         )}
       </View>
-      {!isLargeText && <DividedPlate width={116} foods={chosenFoods} />}
+      {!isLargeText && <DividedPlate width={104} foods={chosenFoods} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingBottom: SPACING.xs },
   texts: { flex: 1 },
 });

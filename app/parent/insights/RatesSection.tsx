@@ -22,12 +22,13 @@ export function RatesSection({ rates }: { rates: TagRates }): ReactElement {
   const openRate = groupRates.find((rate) => rate.tag === openTag);
   return (
     <>
-      <ChipRow label="Rates by" isScrollable>
+      <ChipRow label="Rates by">
         {TAG_GROUPS.map(({ id, label }) => (
           <Chip
             key={id}
             role="radio"
             label={label}
+            isStretched
             isSelected={id === groupId}
             onPress={() => setGroupId(id)}
           />

@@ -33,6 +33,8 @@ export function SnapshotForm({ header, rangeFields, insights, isStale }: Props):
   const questions = useQuestions();
   // iOS does not scroll a multiline field above the keyboard, so the summary above it is hidden.
   const isKeyboardOpen = useIsKeyboardOpen();
+  // It also stays hidden for an error, which says why the button is disabled.
+  const isEditing = isKeyboardOpen || questions.validationError !== null;
   // Notes are private, so the parent turns them on for each Snapshot.
   const [includesNotes, setIncludesNotes] = useState(false);
   const noteCount = insights.notes.length;
@@ -56,8 +58,8 @@ export function SnapshotForm({ header, rangeFields, insights, isStale }: Props):
   );
   return (
     <Screen header={header} footer={footer}>
-      {!isKeyboardOpen && <SnapshotSummary insights={insights} />}
-      {!isKeyboardOpen && rangeFields}
+      {!isEditing && rangeFields}
+      {!isEditing && <SnapshotSummary insights={insights} />}
       <TextField
         label="Your questions (optional)"
         placeholder="What would you like to ask? It goes at the top of page 1."
