@@ -1,9 +1,10 @@
 import { DEMO_FAMILY } from '../dev/demo/demoFamily';
 import { readFamilyCode, requestSignInEmail } from './fixtures/accountActions';
 import { captureDevice, composeImage } from './fixtures/composeImage';
-import { getHeading, getPrepareCheckboxes, openHistory, openTab } from './fixtures/menuActions';
+import { getButton, getHeading } from './fixtures/locators';
+import { getPrepareCheckboxes, openHistory, openTab } from './fixtures/menuActions';
 import { openSnapshot } from './fixtures/snapshotActions';
-import { getButton, tapTile, typeFamilyCode } from './fixtures/tabletActions';
+import { tapTile, typeFamilyCode } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const sentMenu = {

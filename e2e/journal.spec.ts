@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { DAY_MS } from '../app/time/durations';
+import { getButton, getTile } from './fixtures/locators';
 import { openHistory } from './fixtures/menuActions';
-import { getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const MENU = { title: 'Dinner', sections: [{ name: 'Main', foodIds: ['toast', 'peas', 'milk'] }] };

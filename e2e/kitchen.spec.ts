@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { buildRotatedPhoto } from '../test/rotatedPhoto';
 import { fillCustomFood, selectFilter } from './fixtures/kitchenActions';
+import { getButton, getTile } from './fixtures/locators';
 import { openTab } from './fixtures/menuActions';
-import { getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 test('Crunchy and Cold list only the foods that have both tags', async ({ openDevice }) => {

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { HOUR_MS } from '../app/time/durations';
+import { getButton, getHeading, getTile } from './fixtures/locators';
 import {
   addFoods,
-  getHeading,
   getPrepareCheckboxes,
   holdToLeave,
   openHistory,
@@ -13,7 +13,6 @@ import {
   submitFoods,
 } from './fixtures/menuActions';
 import { LUNCHBOX, MORNINGS } from './fixtures/menuSetups';
-import { getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const ANSWERED_SETUP = {

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { buildJpeg } from '../test/server/buildImage';
 import { fillCustomFood } from './fixtures/kitchenActions';
+import { getButton, getHeading, getTile } from './fixtures/locators';
 import {
   addFoods,
-  getHeading,
   getPrepareCheckboxes,
   openHistory,
   openTab,
@@ -12,7 +12,6 @@ import {
   tapRepeatedly,
 } from './fixtures/menuActions';
 import { LUNCHBOX, MORNINGS } from './fixtures/menuSetups';
-import { getButton, getTile } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const savedMenus = [MORNINGS, LUNCHBOX];

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import { signIn } from '../test/server/families';
 import { openSettingsRow, readFamilyCode, requestSignInEmail } from './fixtures/accountActions';
 import type { BrowserDevice } from './fixtures/BrowserDevice';
-import { getHeading } from './fixtures/menuActions';
-import { getButton, getTile, typeFamilyCode } from './fixtures/tabletActions';
+import { getButton, getHeading, getTile } from './fixtures/locators';
+import { typeFamilyCode } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const NEW_PARENT = { stage: 'signedIn', setupStep: 'pairing' } as const;

@@ -3,8 +3,9 @@ import { buildFood, buildSection } from '../test/builders';
 import { buildRotatedPhoto } from '../test/rotatedPhoto';
 import { buildJpeg } from '../test/server/buildImage';
 import { fillCustomFood } from './fixtures/kitchenActions';
+import { getButton, getTile } from './fixtures/locators';
 import { submitFoods } from './fixtures/menuActions';
-import { buildLibrarySection, connectParent, getButton, getTile } from './fixtures/tabletActions';
+import { buildLibrarySection, connectParent } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const PHOTO_WIDTH = 40;

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { openSettingsRow, requestSignInEmail } from './fixtures/accountActions';
 import type { BrowserDevice } from './fixtures/BrowserDevice';
-import { getButton } from './fixtures/tabletActions';
+import { getButton } from './fixtures/locators';
 import { test } from './fixtures/test';
 
 const sentMenu = { title: 'Dinner', sections: [{ name: 'Main', foodIds: ['toast'] }] };

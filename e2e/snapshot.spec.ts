@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { buildFood } from '../test/builders';
 import { buildRotatedPhoto } from '../test/rotatedPhoto';
 import { fillCustomFood } from './fixtures/kitchenActions';
+import { getButton } from './fixtures/locators';
 import { getPrepareCheckboxes, submitFoods } from './fixtures/menuActions';
 import { LONG_TEXT_SETUP } from './fixtures/menuSetups';
 import { createSnapshot, readPdfImages } from './fixtures/snapshotActions';
-import { getButton } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const FOODS = [

@@ -3,14 +3,8 @@ import { expect } from '@playwright/test';
 import { DAY_MS } from '../app/time/durations';
 import { openSettingsRow, readFamilyCode } from './fixtures/accountActions';
 import type { BrowserDevice } from './fixtures/BrowserDevice';
-import { getHeading } from './fixtures/menuActions';
-import {
-  buildLibrarySection,
-  connectParent,
-  getButton,
-  getTile,
-  typeFamilyCode,
-} from './fixtures/tabletActions';
+import { getButton, getHeading, getTile } from './fixtures/locators';
+import { buildLibrarySection, connectParent, typeFamilyCode } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const TWENTY_FOOD_IDS = LIBRARY.slice(0, 20).map(({ food }) => food.id);

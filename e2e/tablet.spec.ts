@@ -1,7 +1,8 @@
 import { expect, type Locator } from '@playwright/test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { VIEWPORT_SIZES, type BrowserDevice } from './fixtures/BrowserDevice';
-import { connectParent, getButton, getTile } from './fixtures/tabletActions';
+import { getButton, getTile } from './fixtures/locators';
+import { connectParent } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
 const BREAKFAST = {

@@ -8,8 +8,7 @@ import {
 } from '../fixtures/accountActions';
 import type { BrowserDevice } from '../fixtures/BrowserDevice';
 import { captureScreen } from '../fixtures/captureScreen';
-import { getHeading } from '../fixtures/menuActions';
-import { getButton } from '../fixtures/tabletActions';
+import { getButton, getHeading } from '../fixtures/locators';
 import { test } from '../fixtures/test';
 
 const LONGEST_NICKNAME = 'Maximiliana Wilhelmina Octavia';

@@ -4,7 +4,7 @@ import { DEMO_FAMILY } from '../../dev/demo/demoFamily';
 import { openSettingsRow } from '../fixtures/accountActions';
 import type { BrowserDevice } from '../fixtures/BrowserDevice';
 import { captureScreen } from '../fixtures/captureScreen';
-import { getButton } from '../fixtures/tabletActions';
+import { getButton } from '../fixtures/locators';
 import { test } from '../fixtures/test';
 
 const BACKUP_BYTES = readFileSync(join(__dirname, '../../test/fixtures/backup-format-1.zip'));

@@ -1,14 +1,13 @@
 import { expect } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
+import { getButton, getHeading } from '../fixtures/locators';
 import {
   addFoods,
-  getHeading,
   getPrepareCheckboxes,
   openMenuActions,
   submitFoods,
 } from '../fixtures/menuActions';
 import { DINNER, LONG_TEXT_SETUP, LUNCHBOX, MORNINGS } from '../fixtures/menuSetups';
-import { getButton } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 
 const savedMenus = [MORNINGS, LUNCHBOX];

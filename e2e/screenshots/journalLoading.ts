@@ -2,8 +2,8 @@ import { DEMO_FAMILY } from '../../dev/demo/demoFamily';
 import type { FakeServices } from '../../dev/fakes/fakeServices';
 import type { BrowserDevice } from '../fixtures/BrowserDevice';
 import { captureScreen } from '../fixtures/captureScreen';
+import { getButton } from '../fixtures/locators';
 import { openTab } from '../fixtures/menuActions';
-import { getButton } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 
 /** Runs in the page. Once window.readResult is set, every database read returns it. */

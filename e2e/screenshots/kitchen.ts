@@ -4,8 +4,8 @@ import sharp from 'sharp';
 import { buildFood } from '../../test/builders';
 import { captureScreen } from '../fixtures/captureScreen';
 import { fillCustomFood, selectFilter } from '../fixtures/kitchenActions';
+import { getButton, getTile } from '../fixtures/locators';
 import { openTab } from '../fixtures/menuActions';
-import { getButton, getTile } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 
 const foods = [

@@ -1,9 +1,9 @@
 import { LIBRARY } from '@child-meal-menu/catalog/library';
 import { expect } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
-import { getHeading, openMenuActions, openTab, submitFoods } from '../fixtures/menuActions';
+import { getButton, getHeading } from '../fixtures/locators';
+import { openMenuActions, openTab, submitFoods } from '../fixtures/menuActions';
 import { DINNER, LONG_TEXT_SETUP, LUNCHBOX, MORNINGS } from '../fixtures/menuSetups';
-import { getButton } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 
 const savedMenus = [DINNER, MORNINGS, LUNCHBOX];

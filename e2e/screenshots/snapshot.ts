@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DEMO_FAMILY } from '../../dev/demo/demoFamily';
 import { captureScreen, SCREENSHOT_DIRECTORY } from '../fixtures/captureScreen';
+import { getButton } from '../fixtures/locators';
 import { LONG_TEXT_SETUP } from '../fixtures/menuSetups';
 import {
   createSnapshot,
@@ -9,7 +10,6 @@ import {
   SHARE_LABEL,
   typeQuestions,
 } from '../fixtures/snapshotActions';
-import { getButton } from '../fixtures/tabletActions';
 import { test } from '../fixtures/test';
 
 const QUESTIONS = 'Sam has not chosen yogurt since the holidays. Should we keep offering it?';

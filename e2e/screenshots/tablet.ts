@@ -4,10 +4,10 @@ import { buildSelections } from '../../dev/demo/buildSelections';
 import { buildFood, buildMenu } from '../../test/builders';
 import { VIEWPORT_SIZES, type BrowserDevice } from '../fixtures/BrowserDevice';
 import { captureScreen } from '../fixtures/captureScreen';
+import { getButton } from '../fixtures/locators';
 import {
   buildLibrarySection,
   connectParent,
-  getButton,
   tapTile,
   typeFamilyCode,
 } from '../fixtures/tabletActions';
