@@ -7,9 +7,11 @@ import { useIsLargeText } from '../../ui/useIsLargeText';
 import { getAvailableChosenFoods } from '../journal/offers';
 import type { Plate } from '../journal/plate';
 import { useToday } from '../journal/useToday';
+import { SLOT_LABELS } from '../menus/slotLabels';
 import { describeMissingChoice, formatDayHeading, formatPlateTime } from './historyText';
 
 export function PlateSummary({ plate }: { plate: Plate }): ReactElement {
+  const { title, slot, mealDate } = plate.menu;
   const today = useToday();
   const isLargeText = useIsLargeText();
   const chosenFoods = getAvailableChosenFoods(plate);
@@ -17,9 +19,9 @@ export function PlateSummary({ plate }: { plate: Plate }): ReactElement {
     <View style={styles.row}>
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
-          {formatDayHeading(plate.menu.mealDate, today)}
+          {formatDayHeading(mealDate, today)}
         </Text>
-        <Text color="textSecondary">{plate.menu.title}</Text>
+        {title !== SLOT_LABELS[slot] && <Text color="textSecondary">{title}</Text>}
         <Text variant="caption" color="textSecondary">
           {formatPlateTime(plate)}
         </Text>
