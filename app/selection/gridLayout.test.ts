@@ -27,6 +27,13 @@ test('any section fits the area of any tablet without scrolling', () => {
   );
 });
 
+test('a grid that fits is preferred to a larger one whose tiles are too narrow', () => {
+  expect(getGridLayout(11, { width: 560, height: 300 }, 14)).toMatchObject({
+    columnCount: 4,
+    isScrollable: false,
+  });
+});
+
 test('12 foods on a small phone scroll in 3 columns', () => {
   expect(getGridLayout(12, { width: 296, height: 260 }, 8)).toMatchObject({
     columnCount: 3,

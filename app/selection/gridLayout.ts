@@ -40,10 +40,13 @@ export function getGridLayout(
     const width = Math.min(cell.width, cell.height * MAX_TILE_WIDTH_RATIO, maxTileWidth);
     return createLayout(cell.columnCount, width, cell.height);
   });
-  const largest = options.reduce((best, option) =>
-    scoreLayout(option) > scoreLayout(best) ? option : best,
-  );
-  if (Math.min(largest.tile.width, largest.tile.height) >= MIN_TILE_SIZE) {
+  const [largest] = options
+    .filter(({ tile }) => Math.min(tile.width, tile.height) >= MIN_TILE_SIZE)
+    .sort(
+      (left, right) =>
+        scoreLayout(right) - scoreLayout(left) || right.columnCount - left.columnCount,
+    );
+  if (largest) {
     return largest;
   }
   const columnCount = Math.max(1, Math.floor((area.width + gap) / (MIN_TILE_SIZE + gap)));
