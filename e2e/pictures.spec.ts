@@ -4,7 +4,6 @@ import { buildRotatedPhoto } from '../test/rotatedPhoto';
 import { buildJpeg } from '../test/server/buildImage';
 import { fillCustomFood } from './fixtures/kitchenActions';
 import { getButton, getTile } from './fixtures/locators';
-import { submitFoods } from './fixtures/menuActions';
 import { buildLibrarySection, connectParent } from './fixtures/tabletActions';
 import { test } from './fixtures/test';
 
@@ -31,7 +30,7 @@ test('a rotated photo from the phone shows upright on the tablet', async ({ open
   await getButton(phone, 'Add foods to Main').tap();
   await fillCustomFood(phone, 'Kugel', await buildRotatedPhoto());
   await getButton(phone, 'Add to kitchen').tap();
-  await submitFoods(phone, ['Kugel']);
+  await getButton(phone, 'Done').tap();
 
   await phone.page.getByRole('button', { name: /^Send/ }).tap();
 

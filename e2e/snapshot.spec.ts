@@ -120,7 +120,7 @@ test('a photo with EXIF orientation 6 is upright', async ({ openDevices }) => {
   await getButton(phone, 'Add foods to Main').tap();
   await fillCustomFood(phone, 'Kugel', await buildRotatedPhoto());
   await getButton(phone, 'Add to kitchen').tap();
-  await submitFoods(phone, ['Kugel']);
+  await getButton(phone, 'Done').tap();
   await phone.page.getByRole('button', { name: /^Send/ }).tap();
   await submitFoods(tablet, ['Kugel']);
   await getPrepareCheckboxes(phone).waitFor();
