@@ -1,4 +1,4 @@
-import { createInsightsAggregator, type Insights } from '../app/parent/insights/computeInsights';
+import { createInsightsAggregator, type Insights } from '../app/parent/insights/insightsAggregator';
 import type { Plate } from '../app/parent/journal/plate';
 import type { DateRange } from '../app/time/dateRange';
 

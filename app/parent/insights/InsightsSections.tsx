@@ -4,7 +4,7 @@ import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ChangesSection } from './ChangesSection';
-import type { Insights } from './computeInsights';
+import type { Insights } from './insightsAggregator';
 import { formatCoverage } from './insightsText';
 import { MostChosenSection } from './MostChosenSection';
 import { RatesSection } from './RatesSection';

@@ -1,8 +1,8 @@
 import type { DateRange } from '../../time/dateRange';
 import { formatMediumDate, formatShortDate } from '../../time/format';
 import { formatCount } from '../formatCount';
-import type { Insights } from './computeInsights';
 import type { Counts } from './counts';
+import type { Insights } from './insightsAggregator';
 
 /** Returns "6 of 10 menus". */
 export function formatMenuCounts({ chosenCount, offeredCount }: Counts): string {

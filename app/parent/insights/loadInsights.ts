@@ -2,7 +2,7 @@ import type { Store } from '../../storage/store';
 import { getMonth } from '../../time/calendarDate';
 import type { DateRange } from '../../time/dateRange';
 import { getPlateTable, JOURNAL_MONTHS } from '../journal/journalTables';
-import { addLookback, createInsightsAggregator, type Insights } from './computeInsights';
+import { addLookback, createInsightsAggregator, type Insights } from './insightsAggregator';
 
 /** Reads the months of range and its lookback one at a time, so that taps are handled in between. */
 export async function loadInsights(store: Store, range: DateRange): Promise<Insights> {

@@ -10,7 +10,7 @@ import { STORAGE_FAILURE_MESSAGE } from '../backup/backupText';
 import { FileTaskButton } from '../backup/FileTaskButton';
 import { useFileTask } from '../backup/useFileTask';
 import { formatCount } from '../formatCount';
-import type { Insights } from '../insights/computeInsights';
+import type { Insights } from '../insights/insightsAggregator';
 import { useIsKeyboardOpen } from '../onboarding/useIsKeyboardOpen';
 import { useParentClient } from '../ParentClientContext';
 import { shareSnapshot } from './shareSnapshot';

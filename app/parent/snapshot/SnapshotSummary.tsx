@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/useIsLargeText';
 import { formatCount } from '../formatCount';
-import type { Insights } from '../insights/computeInsights';
+import type { Insights } from '../insights/insightsAggregator';
 import { useFamily } from '../settings/useFamily';
 import { getPlateFoods } from './plateFoods';
 import { formatTitle } from './snapshotText';

@@ -1,6 +1,6 @@
 import type { Food } from '@child-meal-menu/contracts/food';
 import { WELLS } from '../../ui/plateShape';
-import type { Insights } from '../insights/computeInsights';
+import type { Insights } from '../insights/insightsAggregator';
 
 /** Returns the most chosen foods, for the divided plate beside the title. */
 export function getPlateFoods({ foods }: Insights): Food[] {

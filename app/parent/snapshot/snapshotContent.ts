@@ -1,4 +1,4 @@
-import type { Insights } from '../insights/computeInsights';
+import type { Insights } from '../insights/insightsAggregator';
 import type { PaperSize } from './paperSize';
 
 /** Everything that a Snapshot can show. The PDF code receives no other data of the family's. */

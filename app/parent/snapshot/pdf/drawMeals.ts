@@ -1,6 +1,6 @@
 import { MEAL_SLOTS } from '@child-meal-menu/contracts/menu';
 import { formatCount } from '../../formatCount';
-import type { Insights } from '../../insights/computeInsights';
+import type { Insights } from '../../insights/insightsAggregator';
 import { SLOT_LABELS } from '../../menus/slotLabels';
 import { COLORS, drawHeading, getColumn, SECTION_GAP, type PageLayout } from './pageLayout';
 import { STYLES } from './textStyles';

@@ -1,5 +1,5 @@
 import { formatMediumDate } from '../../../time/format';
-import type { Insights } from '../../insights/computeInsights';
+import type { Insights } from '../../insights/insightsAggregator';
 import { SLOT_LABELS } from '../../menus/slotLabels';
 import { drawHeading, drawRule, hasSpace, startPage, type PageLayout } from './pageLayout';
 import { STYLES } from './textStyles';

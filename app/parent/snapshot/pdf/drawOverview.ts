@@ -1,5 +1,5 @@
 import { RIM_HEIGHT, RIM_RADIUS, VIEW_BOX, WELLS } from '../../../ui/plateShape';
-import type { Insights } from '../../insights/computeInsights';
+import type { Insights } from '../../insights/insightsAggregator';
 import { getPlateFoods } from '../plateFoods';
 import type { SnapshotContent } from '../snapshotContent';
 import { formatRange, formatTitle } from '../snapshotText';

@@ -1,6 +1,6 @@
 import { formatMediumDate, formatShortDate } from '../../../time/format';
 import { TAG_LABELS } from '../../foods/tagLabels';
-import type { Insights } from '../../insights/computeInsights';
+import type { Insights } from '../../insights/insightsAggregator';
 import { needsYear } from '../../insights/insightsText';
 import { MIN_RATE_PLATE_COUNT, type TagRate } from '../../insights/tagRates';
 import { computeWeeklyGeometry } from '../../insights/weeklyGeometry';

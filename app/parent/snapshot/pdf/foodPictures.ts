@@ -4,7 +4,7 @@ import { ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia
 import type { DeviceResources } from '../../../sync/syncEngine';
 import { LIGHT_THEME } from '../../../ui/theme';
 import { createStepCounter, type ProgressListener } from '../../backup/progress';
-import type { Insights } from '../../insights/computeInsights';
+import type { Insights } from '../../insights/insightsAggregator';
 import { renderJpeg } from '../../renderJpeg';
 import { getPlateFoods } from '../plateFoods';
 

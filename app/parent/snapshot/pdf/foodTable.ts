@@ -1,6 +1,6 @@
 import { formatMediumDate, formatShortDate } from '../../../time/format';
-import type { Insights } from '../../insights/computeInsights';
 import type { FoodSummary } from '../../insights/foodSummaries';
+import type { Insights } from '../../insights/insightsAggregator';
 import { drawFoodPicture } from './drawFoodPicture';
 import type { FoodPictures } from './foodPictures';
 import {
