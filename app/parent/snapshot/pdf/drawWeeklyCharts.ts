@@ -13,6 +13,7 @@ import {
   SECTION_GAP,
   type PageLayout,
 } from './pageLayout';
+import { roundOperand } from './pdfCanvas';
 import { STYLES } from './textStyles';
 
 const COLUMN_COUNT = 4;
@@ -72,7 +73,9 @@ function drawChart(
   canvas.drawPath(linePath, { stroke: COLORS.accent, strokeWidth: 1.1 });
   if (weeks.length <= MAX_POINT_COUNT) {
     // A segment of no length with round caps is a dot.
-    const pointsPath = points.map(({ x, y }) => `M${x} ${y}h0`).join('');
+    const pointsPath = points
+      .map(({ x, y }) => `M${roundOperand(x)} ${roundOperand(y)}h0`)
+      .join('');
     canvas.drawPath(pointsPath, { stroke: COLORS.accent, strokeWidth: 2 * POINT_RADIUS });
   }
 }

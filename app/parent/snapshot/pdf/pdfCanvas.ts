@@ -1,12 +1,17 @@
 import {
   BlendMode,
   colorString,
+  fill as fillPath,
   LineCapStyle,
   PageSizes,
+  rectangle,
+  rgb,
+  setFillingColor,
   type Color,
   type PDFDocument,
   type PDFPage,
   type PDFPageDrawImageOptions,
+  type RGB,
 } from '@cantoo/pdf-lib';
 import type { PaperSize } from '../paperSize';
 
@@ -43,8 +48,17 @@ export interface PdfCanvas {
   flushImages(): Promise<void>;
 }
 
+/**
+ * Pages are deflated in JavaScript, so each digit costs time. Three decimals keep an 8-bit color
+ * exact, and a position within 0.001 points.
+ */
+export function roundOperand(value: number): number {
+  return Math.round(value * 1000) / 1000;
+}
+
 export function parseColor(cssColor: string): Color {
-  return colorString(cssColor).rgb;
+  const { red, green, blue } = colorString(cssColor).rgb as RGB;
+  return rgb(roundOperand(red), roundOperand(green), roundOperand(blue));
 }
 
 export function createPdfCanvas(document: PDFDocument, paperSize: PaperSize): PdfCanvas {
@@ -71,7 +85,16 @@ export function createPdfCanvas(document: PDFDocument, paperSize: PaperSize): Pd
     drawRect({ x, y, width, height }, fill, radius = 0) {
       const bottom = pageHeight - y - height;
       const color = parseColor(fill);
-      canvas.page.drawRectangle({ x, y: bottom, width, height, rx: radius, ry: radius, color });
+      if (radius === 0) {
+        // drawRectangle would write 14 operators for each rule of a table.
+        canvas.page.pushOperators(
+          setFillingColor(color),
+          rectangle(x, bottom, width, height),
+          fillPath(),
+        );
+      } else {
+        canvas.page.drawRectangle({ x, y: bottom, width, height, rx: radius, ry: radius, color });
+      }
     },
     drawJpeg(jpeg, rect, options) {
       const blendMode = options?.isWhiteTransparent ? BlendMode.Multiply : undefined;

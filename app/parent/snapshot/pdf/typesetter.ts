@@ -18,7 +18,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { LIGHT_THEME } from '../../../ui/theme';
 import type { EmbeddedFont } from './embeddedFont';
-import { parseColor, type PdfCanvas } from './pdfCanvas';
+import { parseColor, roundOperand, type PdfCanvas } from './pdfCanvas';
 import type { TextRasterizer } from './textRasterizer';
 import { splitRuns, type TextRun } from './textRuns';
 import type { FontWeight, TextStyle } from './textStyles';
@@ -66,7 +66,7 @@ export function createTypesetter(
       beginText(),
       setFillingColor(parseColor(LIGHT_THEME.colors[style.color])),
       setFontAndSize(font.resourceName, style.size),
-      moveText(x, canvas.pageHeight - baseline),
+      moveText(roundOperand(x), roundOperand(canvas.pageHeight - baseline)),
       showText(font.encodeText(text)),
       endText(),
     );
