@@ -3,9 +3,10 @@ import type { Drawing } from './kit/drawing';
 import { createRandom, type Random } from './kit/random';
 import { getImagePath, listBaseNames } from './render/catalogFiles';
 import { isImageCurrent, writeImage } from './render/image';
-import { writeImageIndex } from './render/imageIndex';
+import { listIndexedFoodIds, writeImageIndex } from './render/imageIndex';
 import { writeBlindSheets, writeContactSheets } from './render/sheets';
 import { formatSvg } from './render/svg';
+import { writeThumbnailAtlas } from './render/thumbnailAtlas';
 
 type FoodModule = { drawFood: (random: Random) => Drawing };
 
@@ -28,4 +29,5 @@ await writeContactSheets(selectedIds);
 if (isFullRun) {
   await writeBlindSheets(selectedIds);
   await writeImageIndex();
+  await writeThumbnailAtlas(listIndexedFoodIds());
 }

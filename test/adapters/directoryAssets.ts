@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { BundledAssets } from '../../app/services/BundledAssets';
 
 const PROJECT_DIRECTORY = join(__dirname, '../..');
@@ -13,7 +13,7 @@ export const directoryAssets: BundledAssets = {
   readImage(source: unknown) {
     // React Native's Jest preset imports a picture as an object that holds its path.
     const { testUri } = source as { testUri: string };
-    return readBytes(join(PROJECT_DIRECTORY, 'catalog/images', basename(testUri)));
+    return readBytes(join(PROJECT_DIRECTORY, testUri.slice(testUri.lastIndexOf('catalog'))));
   },
   readFallbackFonts: async () => [await readBytes(FALLBACK_FONT_PATH)],
 };

@@ -15,10 +15,19 @@ export async function writeImageIndex(): Promise<void> {
   ]);
 }
 
-function writeCategoryIndex(category: string): Promise<void> {
-  const foodIds = readCategoryEntries(category)
+/** Returns the keys of LIBRARY_IMAGES, in order. */
+export function listIndexedFoodIds(): string[] {
+  return listBaseNames('foods', '.json').flatMap(listCategoryFoodIds);
+}
+
+function listCategoryFoodIds(category: string): string[] {
+  return readCategoryEntries(category)
     .map((entry) => entry.id)
     .sort();
+}
+
+function writeCategoryIndex(category: string): Promise<void> {
+  const foodIds = listCategoryFoodIds(category);
   return writeSourceFile(`categoryImages/${category}.ts`, [
     ...foodIds.map((id) => `import ${convertToCamelCase(id)} from '../../images/${id}.webp';`),
     '',
