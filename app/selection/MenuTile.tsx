@@ -1,6 +1,8 @@
 import type { Food } from '@child-meal-menu/contracts/food';
+import type { Selections } from '@child-meal-menu/contracts/menu';
 import { memo, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import type { Observable } from '../storage/observable';
 import { CheckMark } from '../ui/CheckMark';
 import { FoodPicture } from '../ui/FoodPicture';
 import { RADII, useTheme } from '../ui/theme';
@@ -8,12 +10,14 @@ import { ChildTouchable } from './ChildTouchable';
 import { FittedText } from './FittedText';
 import type { ToggleStatus } from './toggleFood';
 import { UnavailableLabel } from './UnavailableLabel';
+import { useIsSelected } from './useSelections';
 import { useShake } from './useShake';
 import type { TileLayout } from './useTileLayouts';
 
 interface Props {
   layout: TileLayout;
-  isSelected: boolean;
+  sectionId: string;
+  selections: Observable<Selections>;
   isUnavailable: boolean;
   isShakeEnabled: boolean;
   onToggle(food: Food): ToggleStatus;
@@ -22,7 +26,8 @@ interface Props {
 
 function Tile({
   layout,
-  isSelected,
+  sectionId,
+  selections,
   isUnavailable,
   isShakeEnabled,
   onToggle,
@@ -31,6 +36,7 @@ function Tile({
   const { colors, shadow } = useTheme();
   const [shakeStyle, startShake] = useShake();
   const { food, tile, padding, radius, picture } = layout;
+  const isSelected = useIsSelected(selections, sectionId, food.id);
 
   function handlePress(): void {
     if (onToggle(food) === 'limitReached' && isShakeEnabled) {

@@ -1,13 +1,13 @@
 import type { Selections } from '@child-meal-menu/contracts/menu';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { useTimedFlag } from '../time/useTimedFlag';
 import { ChildScreen } from './ChildScreen';
+import { DoneButton } from './DoneButton';
 import { FailureMessage } from './FailureMessage';
 import { getFirstSectionIndex } from './firstSection';
 import { getMenuLayout, type Frame } from './menuLayout';
@@ -144,12 +144,10 @@ export function MenuView({
         </>
       )}
       <Region frame={layout.done}>
-        <PictureButton
-          icon={Check}
-          label="Done"
-          variant={isLastSection ? 'primary' : 'secondary'}
-          isDisabled={selections.every(({ foodIds }) => foodIds.length === 0)}
-          onPress={() => void submitAnswer(() => onDone(selections))}
+        <DoneButton
+          selections={selections}
+          isLastSection={isLastSection}
+          onPress={() => void submitAnswer(() => onDone(selections.getState()))}
         />
       </Region>
       {isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}

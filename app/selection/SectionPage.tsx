@@ -1,7 +1,8 @@
 import type { Food } from '@child-meal-menu/contracts/food';
-import type { Section } from '@child-meal-menu/contracts/menu';
+import type { Section, Selections } from '@child-meal-menu/contracts/menu';
 import { memo, useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { Observable } from '../storage/observable';
 import { useTimedFlag } from '../time/useTimedFlag';
 import { useTheme } from '../ui/theme';
 import type { Size } from '../ui/useLayoutSize';
@@ -18,7 +19,7 @@ const OUTLINE_DURATION_MS = 1500;
 
 interface Props extends Size {
   section: Section;
-  selectedFoodIds: string[];
+  selections: Observable<Selections>;
   unavailableFoodIds: string[];
   isMotionReduced: boolean;
   onToggle: ToggleSelection;
@@ -29,7 +30,7 @@ function Page({
   section,
   width,
   height,
-  selectedFoodIds,
+  selections,
   unavailableFoodIds,
   isMotionReduced,
   onToggle,
@@ -79,7 +80,8 @@ function Page({
             <MenuTile
               key={layout.food.id}
               layout={layout}
-              isSelected={selectedFoodIds.includes(layout.food.id)}
+              sectionId={section.id}
+              selections={selections}
               isUnavailable={unavailableFoodIds.includes(layout.food.id)}
               isShakeEnabled={!isMotionReduced}
               onToggle={toggleTile}

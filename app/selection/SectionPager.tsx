@@ -1,6 +1,7 @@
-import { getSelectedFoodIds, type Menu, type Selections } from '@child-meal-menu/contracts/menu';
+import type { Menu, Selections } from '@child-meal-menu/contracts/menu';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../services/ServicesContext';
+import type { Observable } from '../storage/observable';
 import type { Size } from '../ui/useLayoutSize';
 import { useReduceMotion } from '../ui/useReduceMotion';
 import { SectionPage } from './SectionPage';
@@ -8,7 +9,7 @@ import type { ToggleSelection } from './useSelections';
 
 interface Props {
   menu: Menu;
-  selections: Selections;
+  selections: Observable<Selections>;
   sectionIndex: number;
   size: Size;
   onSectionChange(sectionIndex: number): void;
@@ -40,7 +41,7 @@ export function SectionPager({
           section={section}
           width={size.width}
           height={size.height}
-          selectedFoodIds={getSelectedFoodIds(selections, section.id)}
+          selections={selections}
           unavailableFoodIds={menu.unavailableFoodIds}
           isMotionReduced={isMotionReduced}
           onToggle={onToggle}

@@ -1,5 +1,5 @@
-import type { Food } from '@child-meal-menu/contracts/food';
-import type { ReactElement } from 'react';
+import type { Section } from '@child-meal-menu/contracts/menu';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FoodPicture } from '../ui/FoodPicture';
 import { Text } from '../ui/Text';
@@ -15,18 +15,18 @@ const MIN_FONT_SIZE = 12;
 const MIN_NAMED_SLOT_EM = 2;
 
 interface Props extends Size {
-  name: string;
-  /** The picks, in the order in which they were made. */
-  foods: Food[];
+  section: Section;
+  /** In the order in which they were picked. */
+  selectedFoodIds: string[];
   slotCount: number;
   maxSlotSize: number;
   isCurrent: boolean;
   radius: number;
 }
 
-export function SectionWell({
-  name,
-  foods,
+export const SectionWell = memo(function SectionWell({
+  section,
+  selectedFoodIds,
   slotCount,
   maxSlotSize,
   isCurrent,
@@ -35,6 +35,7 @@ export function SectionWell({
   radius,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const foods = selectedFoodIds.flatMap((id) => section.foods.filter((food) => food.id === id));
   const padding = Math.round(Math.min(width, height) / 11);
   const gap = Math.round(padding / 2);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(height / 6));
@@ -58,7 +59,7 @@ export function SectionWell({
     <Well
       accessible
       role="img"
-      aria-label={`${name}: ${foodNames || 'nothing chosen'}`}
+      aria-label={`${section.name}: ${foodNames || 'nothing chosen'}`}
       style={{ width, height, borderRadius: radius }}
     >
       <Grid
@@ -86,13 +87,13 @@ export function SectionWell({
             lineHeight: labelHeight,
           }}
         >
-          {name}
+          {section.name}
         </Text>
       )}
       {isCurrent && <View style={[StyleSheet.absoluteFill, outline]} />}
     </Well>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emptySlot: { borderStyle: 'dashed', borderRadius: RADII.pill, opacity: 0.65 },

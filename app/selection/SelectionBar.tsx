@@ -1,5 +1,7 @@
 import { getSelectedFoodIds, type Menu, type Selections } from '@child-meal-menu/contracts/menu';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
+import { useObservable } from '../storage/hooks';
+import type { Observable } from '../storage/observable';
 import { countSlots } from './pickLimit';
 import { SectionWell } from './SectionWell';
 import { getWellLayout } from './selectionBarLayout';
@@ -12,7 +14,7 @@ const WELL_SLOT_RATIO = 0.66;
 
 interface Props {
   menu: Menu;
-  selections: Selections;
+  selections: Observable<Selections>;
   sectionIndex: number;
   maxWidth: number;
   height: number;
@@ -27,6 +29,8 @@ export function SelectionBar({
   height,
 }: Props): ReactElement {
   const { gap, radius } = useChildMetrics();
+  // Deferred, so that the tapped tile's frame does not wait for a well to mount its picture.
+  const deferredSelections = useDeferredValue(useObservable(selections));
   const rimWidth = Math.max(4, gap * 0.4);
   const wellHeight = height - 2 * rimWidth;
   const slotCounts = menu.sections.map((section) => countSlots(section, menu.unavailableFoodIds));
@@ -48,10 +52,8 @@ export function SelectionBar({
       {menu.sections.map((section, index) => (
         <SectionWell
           key={section.id}
-          name={section.name}
-          foods={getSelectedFoodIds(selections, section.id).flatMap((foodId) =>
-            section.foods.filter((food) => food.id === foodId),
-          )}
+          section={section}
+          selectedFoodIds={getSelectedFoodIds(deferredSelections, section.id)}
           slotCount={slotCounts[index] ?? 0}
           isCurrent={index === sectionIndex}
           width={wellWidths[index] ?? 0}

@@ -5,8 +5,9 @@ import {
   type Section,
   type Selections,
 } from '@child-meal-menu/contracts/menu';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { createObservable, type Observable } from '../storage/observable';
 import { toggleFood, type ToggleStatus } from './toggleFood';
 
 export type ToggleSelection = (section: Section, food: Food) => ToggleStatus;
@@ -20,34 +21,37 @@ export interface SelectionOptions {
   onSelectionsChange?: (selections: Selections) => void;
 }
 
-/** Keeps the picks in React state. The toggle function is stable, so a tap renders only its page. */
+/**
+ * Keeps the picks in an Observable, so that a tap renders only the components that it changes.
+ * The toggle function is stable, so that the memoized pages skip a render of the menu.
+ */
 export function useSelections({
   menu,
   initialSelections,
   isSpeechEnabled,
   onSelectionsChange,
-}: SelectionOptions): [Selections, ToggleSelection] {
+}: SelectionOptions): [Observable<Selections>, ToggleSelection] {
   const { speech, logger } = useServices();
-  const [selections, setSelections] = useState<Selections>(() =>
-    menu.sections.map(({ id }) => ({
-      sectionId: id,
-      foodIds: getSelectedFoodIds(initialSelections, id),
-    })),
+  const [selections] = useState(() =>
+    createObservable<Selections>(
+      menu.sections.map(({ id }) => ({
+        sectionId: id,
+        foodIds: getSelectedFoodIds(initialSelections, id),
+      })),
+    ),
   );
 
   function toggleSelection(section: Section, food: Food): ToggleStatus {
-    const result = toggleFood(
-      getSelectedFoodIds(selections, section.id),
-      food.id,
-      section.pickLimit,
-    );
+    const currentSelections = selections.getState();
+    const foodIds = getSelectedFoodIds(currentSelections, section.id);
+    const result = toggleFood(foodIds, food.id, section.pickLimit);
     if (result.status === 'limitReached') {
       return result.status;
     }
-    const nextSelections = selections.map((selection) =>
+    const nextSelections = currentSelections.map((selection) =>
       selection.sectionId === section.id ? { ...selection, foodIds: result.foodIds } : selection,
     );
-    setSelections(nextSelections);
+    selections.setState(nextSelections);
     onSelectionsChange?.(nextSelections);
     if (isSpeechEnabled && result.status === 'selected') {
       speech
@@ -66,4 +70,20 @@ export function useSelections({
     [],
   );
   return [selections, stableToggle];
+}
+
+export function useIsSelected(
+  selections: Observable<Selections>,
+  sectionId: string,
+  foodId: string,
+): boolean {
+  return useSyncExternalStore(selections.addListener, () =>
+    getSelectedFoodIds(selections.getState(), sectionId).includes(foodId),
+  );
+}
+
+export function useHasSelection(selections: Observable<Selections>): boolean {
+  return useSyncExternalStore(selections.addListener, () =>
+    selections.getState().some(({ foodIds }) => foodIds.length > 0),
+  );
 }
