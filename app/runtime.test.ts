@@ -5,6 +5,7 @@ import { DINNER, readPlates, sendTitledMenu } from '../test/meals';
 import { restartDevice } from '../test/testDevice';
 import { addParentPhone, createTestFamily } from '../test/testFamily';
 import { loadJournalMonths, putPlates } from './parent/journal/journalTables';
+import { deleteAccount } from './parent/settings/account';
 import { DEVICES } from './parent/settings/family';
 import { getCurrentMenu } from './parent/menus/sentMenus';
 import { endSession } from './session/endSession';
@@ -89,7 +90,7 @@ test('an offline sign-out revokes the device when the network returns', async ()
 test('a tablet that reconnects after the account was deleted shows Join with its data erased', async () => {
   const { tablet, parent } = await createTestFamily({ sentMenu: DINNER });
   tablet.services.network.setOffline(true);
-  await parent.api.requestAcknowledgement({ method: 'DELETE', path: '/family' });
+  await deleteAccount(parent);
 
   tablet.services.network.setOffline(false);
   await waitForState(tablet.runtime, (state) => state.status === 'joining');
